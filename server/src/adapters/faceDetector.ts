@@ -1,0 +1,3 @@
+export interface FaceDetector {
+  countFaces(jpeg: Buffer): Promise<number>;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+const configSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    PORT: z.coerce.number().int().min(0).max(65_535),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    PIX_KEY: z.string().max(77),
+    PIX_MERCHANT_NAME: z.string().max(25),
+    PIX_MERCHANT_CITY: z.string().max(15),
+    PIX_WEBHOOK_SECRET: z.string().optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().optional(),
+    SUPPORT_CONTACT: z.string().optional(),
+  })
+  .refine((config) => !config.SMTP_URL || config.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    message: 'Required when SMTP_URL is set',
+  });
+
+export type Config = z.output<typeof configSchema>;
+
+/** Throws an error that names each invalid variable. An empty variable counts as unset. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(variables));
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

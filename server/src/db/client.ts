@@ -1,0 +1,32 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase;
+
+export function createPool(
+  config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // A lost connection emits 'error' on its client and, when idle, on the pool too.
+  // An 'error' event without a listener ends the process.
+  const logLostConnection = (error: Error): void => {
+    logger.warn({ error }, 'Database connection lost');
+  };
+  pool.on('error', logLostConnection);
+  pool.on('connect', (client) => client.on('error', logLostConnection));
+  return pool;
+}
+
+export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}

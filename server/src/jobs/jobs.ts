@@ -1,0 +1,15 @@
+import type { Dependencies } from '../dependencies.js';
+import { deleteExpiredSessions } from '../modules/auth/sessions.js';
+
+const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };
+
+interface Job {
+  cronPattern: string;
+  /** Idempotent: it may run twice, late, or on several instances at once. */
+  runJob(dependencies: Dependencies): Promise<void>;
+}
+
+export const jobs: Job[] = [
+  // Each job reads its deadlines from the database.
+  { cronPattern: CRON.hourly, runJob: deleteExpiredSessions },
+];

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/queries.js';
+import { sellerProfiles } from '../../db/schema/sellers.js';
+import { users, type UserRow } from '../../db/schema/users.js';
+import type { Transaction } from '../../db/transaction.js';
+import type { ServiceContext } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { User } from './schemas.js';
+
+type NewUser = Omit<typeof users.$inferInsert, 'createdAt'>;
+
+export function presentUser(row: UserRow): User {
+  return { ...row, email: row.email ?? '', hasPassword: row.passwordHash !== null };
+}
+
+export async function getUser({ db }: ServiceContext, userId: string): Promise<User> {
+  return presentUser(getOnlyRow(await db.select().from(users).where(eq(users.id, userId))));
+}
+
+/** A seller also gets a draft profile. */
+export async function createUser({ db, clock }: Transaction, newUser: NewUser): Promise<UserRow> {
+  const [user] = await db
+    .insert(users)
+    .values({ ...newUser, createdAt: clock.getNow() })
+    .onConflictDoNothing({ target: users.email })
+    .returning();
+  if (!user) throw new ApiError('EMAIL_TAKEN', 'An account with this email exists');
+
+  if (user.role === 'seller') await db.insert(sellerProfiles).values({ userId: user.id });
+  return user;
+}

@@ -1,0 +1,70 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/queries.js';
+import { sessions, users, type Role, type UserRow } from '../../db/schema/users.js';
+import type { ServiceContext } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import { hashSha256 } from '../../utils/hash.js';
+import { addMilliseconds, DAY_MS } from '../../utils/time.js';
+import { presentUser } from '../accounts/users.js';
+import type { Session } from './schemas.js';
+
+const REMEMBERED_SESSION_MS = 30 * DAY_MS;
+const UNREMEMBERED_SESSION_MS = DAY_MS;
+
+export interface AuthenticatedUser {
+  id: string;
+  role: Role;
+  sessionId: string;
+}
+
+export async function createSession(
+  { db, clock }: ServiceContext,
+  user: UserRow,
+  rememberMe: boolean,
+): Promise<Session> {
+  if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `userId=${user.id} is suspended`);
+
+  const token = randomBytes(32).toString('base64url');
+  const durationMs = rememberMe ? REMEMBERED_SESSION_MS : UNREMEMBERED_SESSION_MS;
+  const expiresAt = addMilliseconds(clock.getNow(), durationMs);
+  await db.insert(sessions).values({ userId: user.id, tokenHash: hashSha256(token), expiresAt });
+  return { token, expiresAt, user: presentUser(user) };
+}
+
+const getSessionUserQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: users.id, role: users.role, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+        isNull(users.suspendedAt),
+      ),
+    )
+    .prepare('session_user'),
+);
+
+export async function authenticateToken(
+  { db, clock }: ServiceContext,
+  token: string,
+): Promise<AuthenticatedUser> {
+  const [user] = await getSessionUserQuery(db).execute({
+    tokenHash: hashSha256(token),
+    now: clock.getNow(),
+  });
+  if (!user) throw new ApiError('UNAUTHENTICATED', 'The token is unknown, expired or revoked');
+  return user;
+}
+
+/** Deletes the sessions that match `filter` and disconnects their sockets. */
+export async function revokeSessions({ db, realtime }: ServiceContext, filter: SQL): Promise<void> {
+  const revokedSessions = await db.delete(sessions).where(filter).returning({ id: sessions.id });
+  realtime.disconnectSessions(revokedSessions.map((session) => session.id));
+}
+
+export async function deleteExpiredSessions(context: ServiceContext): Promise<void> {
+  await revokeSessions(context, lte(sessions.expiresAt, context.clock.getNow()));
+}

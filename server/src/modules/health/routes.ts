@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { definePublicRoute } from '../../http/route.js';
+
+export const healthRoutes = [
+  definePublicRoute({
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the database answers',
+    response: z.object({ status: z.literal('ok') }),
+    errorCodes: ['SERVICE_UNAVAILABLE'],
+    async handler({ pool }) {
+      await pool.query('select 1');
+      return { status: 'ok' as const };
+    },
+  }),
+  definePublicRoute({
+    method: 'get',
+    path: '/config',
+    summary: "Get the operator's public settings",
+    response: z
+      .object({ supportContact: z.string().nullable(), isPasswordResetEnabled: z.boolean() })
+      .meta({ id: 'PublicConfig' }),
+    handler: ({ config, mailer }) => ({
+      supportContact: config.SUPPORT_CONTACT ?? null,
+      isPasswordResetEnabled: mailer !== null,
+    }),
+  }),
+];

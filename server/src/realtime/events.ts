@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { notificationSchema } from '../modules/notifications/schemas.js';
+import { orderPingSchema, orderSchema } from '../modules/orders/schemas.js';
+
+/** The payload of each event that the server emits, by event name. */
+export const serverEventsSchema = z
+  .object({
+    'offer:new': orderSchema,
+    'order:update': orderSchema,
+    ping: orderPingSchema,
+    'notification:new': notificationSchema,
+  })
+  .meta({ id: 'ServerEvents' });
+
+type ServerEvents = z.input<typeof serverEventsSchema>;
+
+/** Reaches a user's sockets on every instance. */
+export interface Realtime {
+  emitToUser<Event extends keyof ServerEvents>(
+    userId: string,
+    event: Event,
+    payload: ServerEvents[Event],
+  ): void;
+  disconnectSessions(sessionIds: string[]): void;
+}

@@ -1,0 +1,37 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+import { serverEventsSchema, type Realtime } from './events.js';
+
+const MAX_MESSAGE_BYTES = 10_000;
+
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
+
+export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
+  return new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) => logger.warn({ error }, 'Socket adapter error'),
+    }),
+  });
+}
+
+export function createRealtime(io: Server): Realtime {
+  return {
+    emitToUser(userId, event, payload) {
+      io.to(getUserRoom(userId)).emit(event, serverEventsSchema.shape[event].parse(payload));
+    },
+    disconnectSessions(sessionIds) {
+      for (const sessionId of sessionIds) io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+  };
+}

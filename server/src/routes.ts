@@ -1,0 +1,13 @@
+import type { Route } from './http/route.js';
+import { accountRoutes } from './modules/accounts/routes.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
+
+export const routes: Route[] = [
+  // The order of this list is the order of openapi.json.
+  ...authRoutes,
+  ...accountRoutes,
+  ...notificationRoutes,
+  ...healthRoutes,
+];

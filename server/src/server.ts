@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { createApp } from './app.js';
+import { createDatabase, createPool } from './db/client.js';
+import type { Dependencies } from './dependencies.js';
+import { createRateLimiters } from './http/rateLimits.js';
+import { createLogger } from './logger.js';
+import { acceptConnections } from './realtime/connections.js';
+import { createRealtime, createSocketServer } from './realtime/socketServer.js';
+
+export interface ServerOptions extends Pick<
+  Dependencies,
+  'config' | 'clock' | 'mailer' | 'faceDetector'
+> {
+  middleware?: RequestHandler[];
+}
+
+export interface RunningServer {
+  port: number;
+  dependencies: Dependencies;
+  /** Disconnects sockets, waits for requests in progress and closes the database pool. */
+  close(): Promise<void>;
+}
+
+/** Serves HTTP and sockets. The entry point schedules jobs separately, with `startJobs`. */
+export async function startServer({
+  middleware = [],
+  ...options
+}: ServerOptions): Promise<RunningServer> {
+  const logger = createLogger(options.config);
+  const pool = createPool(options.config, logger);
+  const io = createSocketServer(pool, logger);
+  const dependencies: Dependencies = {
+    ...options,
+    logger,
+    pool,
+    db: createDatabase(pool),
+    realtime: createRealtime(io),
+    rateLimiters: createRateLimiters(pool),
+  };
+
+  const httpServer = createServer(createApp(dependencies, middleware));
+  acceptConnections(io, dependencies);
+  io.attach(httpServer);
+  await once(httpServer.listen(options.config.PORT), 'listening');
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    dependencies,
+    async close() {
+      await io.close();
+      await pool.end();
+    },
+  };
+}

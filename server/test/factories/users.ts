@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { addresses } from '../../src/db/schema/addresses.js';
+import { sessions } from '../../src/db/schema/users.js';
+import { runInTransaction } from '../../src/db/transaction.js';
+import { createUser } from '../../src/modules/accounts/users.js';
+import { hashSha256 } from '../../src/utils/hash.js';
+import { createClient, db, dependencies } from '../testServer.js';
+
+export const BUYER_POSITION = { lat: -30.0335, lng: -51.2105 };
+
+// Later than any time to which a test advances the clock.
+const SESSION_EXPIRY = new Date('2100-01-01');
+
+export async function createSignedInUser(fields) {
+  const user = await runInTransaction(dependencies, (transaction) =>
+    createUser(transaction, { email: `${randomUUID()}@example.com`, ...fields }),
+  );
+  const token = randomUUID();
+  await db
+    .insert(sessions)
+    .values({ userId: user.id, tokenHash: hashSha256(token), expiresAt: SESSION_EXPIRY });
+  return { ...user, token, client: createClient(token) };
+}
+
+export function createReviewer() {
+  return createSignedInUser({ role: 'reviewer', name: 'Rita Campos', phone: '' });
+}
+
+export function createBuyerWithoutAddress(fields = {}) {
+  return createSignedInUser({ role: 'buyer', name: 'Ana Souza', phone: '51998765432', ...fields });
+}
+
+/** A buyer whose default address is at BUYER_POSITION. */
+export async function createBuyer(fields = {}) {
+  const buyer = await createBuyerWithoutAddress(fields);
+  const [address] = await db
+    .insert(addresses)
+    .values({
+      ...BUYER_POSITION,
+      userId: buyer.id,
+      label: 'Casa',
+      street: 'Rua Felipe Camarão',
+      number: '410',
+      district: 'Bom Fim',
+      city: 'Porto Alegre',
+      state: 'RS',
+      isDefault: true,
+    })
+    .returning();
+  return { ...buyer, address };
+}
