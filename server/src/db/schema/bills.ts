@@ -16,6 +16,7 @@ import { users } from './users.js';
 
 export const billStatusEnum = pgEnum('bill_status', ['open', 'closed', 'paid', 'overdue']);
 
+/** A bill is stored when its month closes. The `open` one is calculated from orders on read. */
 export const bills = pgTable(
   'bills',
   {
@@ -29,6 +30,8 @@ export const bills = pgTable(
     deliveredOrders: integer().notNull(),
     grossCents: bigint({ mode: 'number' }).notNull(),
     feeCents: bigint({ mode: 'number' }).notNull(),
+    /** The sum of the bill's payments. */
+    paidCents: bigint({ mode: 'number' }).notNull().default(0),
     status: billStatusEnum().notNull(),
     dueDate: date().notNull(),
     /** Identifies the bill in its BR Code and in the bank's webhook call. */
@@ -56,9 +59,12 @@ export const billPayments = pgTable(
     billId: uuid()
       .notNull()
       .references(() => bills.id),
+    /** Net of refunds. */
     amountCents: bigint({ mode: 'number' }).notNull(),
     confirmedBy: uuid().references(() => users.id),
     receivedAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [uniqueIndex('bill_payments_once').on(table.billId, table.paymentRef)],
 );
+
+export type BillRow = typeof bills.$inferSelect;

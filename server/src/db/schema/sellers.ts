@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   doublePrecision,
   index,
@@ -43,6 +44,8 @@ export const sellerProfiles = pgTable(
     ratingAvg: doublePrecision().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     billingBlocked: boolean().notNull().default(false),
+    /** Every order delivered before this time is on a bill. */
+    billedUntil: timestamp({ withTimezone: true }).notNull().default(new Date(0)),
   },
   (table) => [
     // Mercator is conformal, so over a city its planar distance orders points like haversine.
@@ -58,6 +61,7 @@ export const verificationDocs = pgTable(
     sellerId: uuid()
       .primaryKey()
       .references(() => sellerProfiles.userId),
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     selfiePhotoId: uuid()
       .notNull()
       .references(() => photos.id),
@@ -70,7 +74,7 @@ export const verificationDocs = pgTable(
   },
   (table) => [
     index('verification_docs_queue')
-      .on(table.submittedAt)
+      .on(table.sequence)
       .where(sql`${table.reviewedAt} is null`),
     index('verification_docs_selfie').on(table.selfiePhotoId),
     index('verification_docs_document').on(table.documentPhotoId),
