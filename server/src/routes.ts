@@ -1,6 +1,7 @@
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/accounts/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { catalogRoutes } from './modules/catalog/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 
@@ -8,6 +9,7 @@ export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
   ...authRoutes,
   ...accountRoutes,
+  ...catalogRoutes,
   ...notificationRoutes,
   ...healthRoutes,
 ];

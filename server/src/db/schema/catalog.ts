@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { sellerProfiles } from './sellers.js';
 
 export const categoryEnum = pgEnum('category', ['gas', 'water']);
@@ -8,6 +18,7 @@ export const catalogItems = pgTable(
   'catalog_items',
   {
     id: uuid().primaryKey().defaultRandom(),
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     sellerId: uuid()
       .notNull()
       .references(() => sellerProfiles.userId),
