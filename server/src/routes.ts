@@ -4,12 +4,16 @@ import { authRoutes } from './modules/auth/routes.js';
 import { catalogRoutes } from './modules/catalog/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
+import { orderRoutes } from './modules/orders/routes.js';
+import { ratingRoutes } from './modules/ratings/routes.js';
 
 export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
   ...authRoutes,
   ...accountRoutes,
   ...catalogRoutes,
+  ...orderRoutes,
+  ...ratingRoutes,
   ...notificationRoutes,
   ...healthRoutes,
 ];

@@ -43,7 +43,7 @@ export const cancelReasonEnum = pgEnum('cancel_reason', [
   'other',
 ]);
 
-type AddressSnapshot = Omit<typeof addresses.$inferSelect, 'sequence' | 'userId' | 'isDefault'>;
+export type AddressSnapshot = Omit<typeof addresses.$inferSelect, 'sequence' | 'userId' | 'isDefault'>;
 /** What remains of the address after the buyer's account is purged. */
 type PurgedAddressSnapshot = Pick<AddressSnapshot, 'district' | 'city' | 'state'>;
 
@@ -106,6 +106,8 @@ export const orders = pgTable(
       .where(sql`${table.deliveredAt} is not null`),
     index('orders_buyer_history').on(table.buyerId, table.sequence),
     index('orders_seller_history').on(table.sellerId, table.sequence),
+    index('orders_buyer_status').on(table.buyerId, table.status, table.sequence),
+    index('orders_seller_status').on(table.sellerId, table.status, table.sequence),
     index('orders_proof')
       .on(table.proofPhotoId)
       .where(sql`${table.proofPhotoId} is not null`),

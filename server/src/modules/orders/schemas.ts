@@ -5,7 +5,7 @@ import {
   orderStatusEnum,
   paymentMethodEnum,
 } from '../../db/schema/orders.js';
-import { timestampSchema } from '../../http/schemas.js';
+import { createListSchema, timestampSchema } from '../../http/schemas.js';
 import { catalogItemSchema } from '../catalog/schemas.js';
 import { vehicleSchema } from '../sellers/schemas.js';
 
@@ -87,11 +87,16 @@ export const orderSchema = z
     cancelNote: z.string().nullable(),
     proofPath: z.string().nullable(),
     lastPing: orderPingSchema.nullable().meta({ description: 'Set while the order is active' }),
-    rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
+    rating: z
+      .object({ stars: z.int(), comment: z.string().nullable() })
+      .nullable()
+      .meta({ description: 'Shown only to the buyer' }),
     canRate: z.boolean(),
     serverTime: timestampSchema,
   })
   .meta({ id: 'Order' });
+
+export const orderPageSchema = createListSchema(orderSchema).meta({ id: 'OrderPage' });
 
 export type Order = z.output<typeof orderSchema>;
 export type OrderPing = z.output<typeof orderPingSchema>;

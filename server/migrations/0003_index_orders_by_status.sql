@@ -1,0 +1,2 @@
+CREATE INDEX "orders_buyer_status" ON "orders" USING btree ("buyer_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "orders_seller_status" ON "orders" USING btree ("seller_id","status","sequence");
