@@ -6,11 +6,15 @@ import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { ratingRoutes } from './modules/ratings/routes.js';
+import { sellerRoutes } from './modules/sellers/routes.js';
+import { trackingRoutes } from './modules/tracking/routes.js';
 
 export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
   ...authRoutes,
   ...accountRoutes,
+  ...sellerRoutes,
+  ...trackingRoutes,
   ...catalogRoutes,
   ...orderRoutes,
   ...ratingRoutes,

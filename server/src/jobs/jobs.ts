@@ -1,5 +1,6 @@
 import type { Dependencies } from '../dependencies.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.js';
+import { markSilentSellersOffline } from '../modules/sellers/markSilentSellersOffline.js';
 
 const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };
 
@@ -11,5 +12,6 @@ interface Job {
 
 export const jobs: Job[] = [
   // Each job reads its deadlines from the database.
+  { cronPattern: CRON.everyMinute, runJob: markSilentSellersOffline },
   { cronPattern: CRON.hourly, runJob: deleteExpiredSessions },
 ];

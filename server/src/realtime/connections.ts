@@ -3,6 +3,7 @@ import type { Server, Socket } from 'socket.io';
 import type { Dependencies } from '../dependencies.js';
 import { buildErrorResponse } from '../http/errorResponse.js';
 import { authenticateToken } from '../modules/auth/sessions.js';
+import { handlePingEvent } from './pingHandler.js';
 import { getSessionRoom, getUserRoom } from './socketServer.js';
 
 /** A refused handshake reaches the client as a `connect_error` whose message is the error code. */
@@ -22,4 +23,5 @@ async function registerSocket(dependencies: Dependencies, socket: Socket): Promi
   const { token } = socket.handshake.auth;
   const user = await authenticateToken(dependencies, typeof token === 'string' ? token : '');
   await socket.join([getUserRoom(user.id), getSessionRoom(user.sessionId)]);
+  socket.on('ping', (...eventArguments) => handlePingEvent(dependencies, user, eventArguments));
 }

@@ -1,0 +1,84 @@
+import type { Page } from '../../db/pagination.js';
+import type { Dependencies } from '../../dependencies.js';
+import { EARTH_RADIUS_KM } from '../../utils/geo.js';
+import { normalizeSizeLabel } from '../catalog/normalizeSizeLabel.js';
+import { PRESENCE_TIMEOUT_MINUTES } from './presence.js';
+import { presentDistance, roundCoordinate } from './publicPosition.js';
+import type { NearbyQuery, NearbySeller } from './schemas.js';
+
+// Parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
+//
+// `candidates` reads the GiST index in Mercator order, which differs slightly from haversine
+// order, so it takes 60 rows to find the 50 nearest. Its presence filter is a subtraction because
+// `last_seen_at > …` makes the planner choose a sequential scan once its statistics are stale.
+const NEARBY_SELLERS_SQL = `
+  with candidates as (
+    select user_id, vehicle, rating_avg, rating_count, last_lat, last_lng,
+      2 * ${EARTH_RADIUS_KM} * asin(sqrt(least(1,
+        sin(radians(last_lat - $1) / 2) ^ 2 +
+        cos(radians($1)) * cos(radians(last_lat)) * sin(radians(last_lng - $2) / 2) ^ 2
+      ))) as distance_km
+    from seller_profiles
+    where online and $4::timestamptz - last_seen_at < interval '${PRESENCE_TIMEOUT_MINUTES} minutes'
+    order by point(radians(last_lng), asinh(tan(radians(last_lat))))
+      <-> point(radians($2), asinh(tan(radians($1))))
+    limit 60
+  ), nearest as (
+    select * from candidates where distance_km <= $3 order by distance_km limit 50
+  )
+  select users.id, users.name, vehicle, rating_avg as "ratingAvg", rating_count as "ratingCount",
+    last_lat as lat, last_lng as lng, distance_km as "distanceKm",
+    exists (
+      select from orders where seller_id = users.id and status in ('accepted', 'on_the_way')
+    ) as "isBusy",
+    (
+      select row_to_json(item) from (
+        select id, seller_id as "sellerId", category, name, size_label as "sizeLabel",
+          is_refill as "isRefill", price_cents as "priceCents", stock, active, version
+        from catalog_items
+        where seller_id = users.id and category = 'gas' and active and stock > 0
+          and ($5::text is null or size_label = $5)
+        order by price_cents, sequence
+        limit 1
+      ) item
+    ) as "lowestGasItem"
+  from nearest join users on users.id = nearest.user_id`;
+
+/** Holds the exact position and distance. */
+type NearbyRow = Omit<NearbySeller, 'etaMinutes'>;
+
+/** The 50 nearest online sellers within the radius, by displayed distance and then by price. */
+export async function findNearbySellers(
+  { pool, clock }: Dependencies,
+  { lat, lng, radiusKm, sizeLabel }: NearbyQuery,
+): Promise<Page<NearbySeller>> {
+  const sizeFilter = sizeLabel ? normalizeSizeLabel(sizeLabel, 'gas') : null;
+  const { rows } = await pool.query<NearbyRow>({
+    name: 'nearby_sellers',
+    text: NEARBY_SELLERS_SQL,
+    values: [lat, lng, radiusKm, clock.getNow(), sizeFilter],
+  });
+  return { items: rows.map(presentNearbySeller).sort(compareSellers) };
+}
+
+function presentNearbySeller(row: NearbyRow): NearbySeller {
+  return {
+    ...row,
+    ...presentDistance(row.distanceKm),
+    lat: roundCoordinate(row.lat),
+    lng: roundCoordinate(row.lng),
+  };
+}
+
+// The id breaks a tie, so that two cards do not swap between refreshes.
+function compareSellers(a: NearbySeller, b: NearbySeller): number {
+  return (
+    a.distanceKm - b.distanceKm ||
+    getSortPriceCents(a) - getSortPriceCents(b) ||
+    a.id.localeCompare(b.id)
+  );
+}
+
+function getSortPriceCents(seller: NearbySeller): number {
+  return seller.lowestGasItem?.priceCents ?? Number.MAX_SAFE_INTEGER;
+}
