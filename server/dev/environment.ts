@@ -6,5 +6,6 @@ export const DEVELOPMENT_ENVIRONMENT = {
   PIX_MERCHANT_NAME: 'Botija',
   PIX_MERCHANT_CITY: 'Porto Alegre',
   PIX_WEBHOOK_SECRET: 'development-webhook-secret',
+  PASSKEY_EXTRA_REDIRECT_URI: 'http://localhost:8081/passkey',
   SUPPORT_CONTACT: 'ajuda@botija.example',
 };

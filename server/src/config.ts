@@ -12,6 +12,7 @@ const configSchema = z
     PIX_MERCHANT_NAME: z.string().max(25),
     PIX_MERCHANT_CITY: z.string().max(15),
     PIX_WEBHOOK_SECRET: z.string().optional(),
+    PASSKEY_EXTRA_REDIRECT_URI: z.url().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),
     SUPPORT_CONTACT: z.string().optional(),

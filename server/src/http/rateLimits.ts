@@ -11,7 +11,14 @@ interface RateLimiter {
 }
 
 export type RateLimiters = Record<
-  'failedSignIn' | 'resetCode' | 'signUp' | 'unknownReferralCode' | 'selfieCheck',
+  | 'failedSignIn'
+  | 'resetCode'
+  | 'resetRequestByEmail'
+  | 'resetRequestByAddress'
+  | 'passkeyFlow'
+  | 'signUp'
+  | 'unknownReferralCode'
+  | 'selfieCheck',
   RateLimiter
 >;
 
@@ -19,6 +26,17 @@ export function createRateLimiters(pool: pg.Pool): RateLimiters {
   return {
     failedSignIn: createRateLimiter(pool, { name: 'failedSignIn', limit: 10, windowMinutes: 15 }),
     resetCode: createRateLimiter(pool, { name: 'resetCode', limit: 10, windowMinutes: 15 }),
+    resetRequestByEmail: createRateLimiter(pool, {
+      name: 'resetRequestByEmail',
+      limit: 5,
+      windowMinutes: 60,
+    }),
+    resetRequestByAddress: createRateLimiter(pool, {
+      name: 'resetRequestByAddress',
+      limit: 100,
+      windowMinutes: 60,
+    }),
+    passkeyFlow: createRateLimiter(pool, { name: 'passkeyFlow', limit: 100, windowMinutes: 15 }),
     signUp: createRateLimiter(pool, { name: 'signUp', limit: 100, windowMinutes: 60 }),
     unknownReferralCode: createRateLimiter(pool, {
       name: 'unknownReferralCode',

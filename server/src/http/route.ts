@@ -33,6 +33,8 @@ interface RouteContract<Schemas extends InputSchemas, Response extends z.ZodType
   response?: Response;
   /** Defaults to application/json. */
   responseContentType?: string;
+  /** Override the default headers of a successful response. */
+  responseHeaders?: Record<string, string>;
   /** The refusals particular to this route. */
   errorCodes?: ErrorCode[];
 }

@@ -24,7 +24,7 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
     const result = await route.handleRequest(dependencies, request, () =>
       readBody(request, response),
     );
-    response.set('Cache-Control', 'no-store');
+    response.set({ 'Cache-Control': 'no-store', ...route.responseHeaders });
     if (!route.response) {
       response.status(204).end();
     } else if (route.responseContentType) {
