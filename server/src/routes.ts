@@ -1,7 +1,9 @@
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/accounts/routes.js';
+import { addressRoutes } from './modules/addresses/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { catalogRoutes } from './modules/catalog/routes.js';
+import { geocodingRoutes } from './modules/geocoding/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
@@ -13,6 +15,8 @@ export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
   ...authRoutes,
   ...accountRoutes,
+  ...addressRoutes,
+  ...geocodingRoutes,
   ...sellerRoutes,
   ...trackingRoutes,
   ...catalogRoutes,

@@ -30,3 +30,17 @@ export function createPool(
 export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
+
+/** Runs `operation` on a connection of its own, for a command that has no pool. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  operation: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return await operation(createDatabase(client));
+  } finally {
+    await client.end();
+  }
+}

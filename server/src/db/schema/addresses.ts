@@ -1,3 +1,4 @@
+import type { StateCode } from '@brazilian-utils/brazilian-utils';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -25,7 +26,7 @@ export const addresses = pgTable(
     complement: text(),
     district: text().notNull(),
     city: text().notNull(),
-    state: text().notNull(),
+    state: text().$type<StateCode>().notNull(),
     deliveryInstructions: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),

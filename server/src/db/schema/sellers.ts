@@ -11,6 +11,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { buildMercatorPoint } from '../geometry.js';
 import { photos } from './photos.js';
 import { users } from './users.js';
 
@@ -48,9 +49,8 @@ export const sellerProfiles = pgTable(
     billedUntil: timestamp({ withTimezone: true }).notNull().default(new Date(0)),
   },
   (table) => [
-    // Mercator is conformal, so over a city its planar distance orders points like haversine.
     index('seller_profiles_online_position')
-      .using('gist', sql`point(radians(${table.lastLng}), asinh(tan(radians(${table.lastLat}))))`)
+      .using('gist', buildMercatorPoint(table.lastLat, table.lastLng))
       .where(sql`${table.online}`),
   ],
 );

@@ -1,0 +1,101 @@
+import { and, desc, eq } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/queries.js';
+import { addresses } from '../../db/schema/addresses.js';
+import { users } from '../../db/schema/users.js';
+import { runInTransaction, type Transaction } from '../../db/transaction.js';
+import type { Dependencies, ServiceContext } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { Address, AddressInput, AddressUpdate } from './schemas.js';
+
+const MAX_ADDRESS_COUNT = 20;
+
+/** The default address comes first, then the newest. */
+export function listAddresses({ db }: ServiceContext, userId: string): Promise<Address[]> {
+  return db
+    .select()
+    .from(addresses)
+    .where(eq(addresses.userId, userId))
+    .orderBy(desc(addresses.isDefault), desc(addresses.sequence));
+}
+
+export function createAddress(
+  dependencies: Dependencies,
+  userId: string,
+  input: AddressInput,
+): Promise<Address> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const addressCount = (await lockAddresses(transaction, userId)).length;
+    if (addressCount >= MAX_ADDRESS_COUNT) {
+      throw new ApiError('ADDRESS_LIMIT_REACHED', `The limit is ${MAX_ADDRESS_COUNT} addresses`);
+    }
+
+    const isDefault = addressCount === 0 || input.isDefault === true;
+    if (isDefault) await clearDefaultAddress(transaction, userId);
+    const values = { ...input, userId, isDefault };
+    return getOnlyRow(await transaction.db.insert(addresses).values(values).returning());
+  });
+}
+
+/** Unsetting the default promotes the newest other address. An only address stays the default. */
+export function updateAddress(
+  dependencies: Dependencies,
+  userId: string,
+  addressId: string,
+  { isDefault, ...fields }: AddressUpdate,
+): Promise<Address> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const { db } = transaction;
+    const { address, nextDefault } = await lockAddress(transaction, userId, addressId);
+    if (isDefault === true) await setDefaultAddress(transaction, address);
+    if (isDefault === false && nextDefault) await setDefaultAddress(transaction, nextDefault);
+
+    const filter = eq(addresses.id, addressId);
+    if (Object.keys(fields).length > 0) await db.update(addresses).set(fields).where(filter);
+    return getOnlyRow(await db.select().from(addresses).where(filter));
+  });
+}
+
+export function deleteAddress(
+  dependencies: Dependencies,
+  userId: string,
+  addressId: string,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const { nextDefault } = await lockAddress(transaction, userId, addressId);
+    await transaction.db.delete(addresses).where(eq(addresses.id, addressId));
+    if (nextDefault) await setDefaultAddress(transaction, nextDefault);
+  });
+}
+
+// The lock is on the user's row, since locks on address rows would not block a concurrent insert.
+async function lockAddresses(transaction: Transaction, userId: string): Promise<Address[]> {
+  await transaction.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return listAddresses(transaction, userId);
+}
+
+/** `nextDefault` is set when `address` is the default and another address can replace it. */
+async function lockAddress(
+  transaction: Transaction,
+  userId: string,
+  addressId: string,
+): Promise<{ address: Address; nextDefault?: Address }> {
+  const userAddresses = await lockAddresses(transaction, userId);
+  const address = userAddresses.find(({ id }) => id === addressId);
+  if (!address) throw new ApiError('NOT_FOUND', `addressId=${addressId} does not exist`);
+
+  const newestOtherAddress = userAddresses.find(({ id }) => id !== addressId);
+  return { address, nextDefault: address.isDefault ? newestOtherAddress : undefined };
+}
+
+async function clearDefaultAddress({ db }: Transaction, userId: string): Promise<void> {
+  await db
+    .update(addresses)
+    .set({ isDefault: false })
+    .where(and(eq(addresses.userId, userId), addresses.isDefault));
+}
+
+// Two statements, because PostgreSQL checks the unique index after each row.
+async function setDefaultAddress(transaction: Transaction, { id, userId }: Address): Promise<void> {
+  await clearDefaultAddress(transaction, userId);
+  await transaction.db.update(addresses).set({ isDefault: true }).where(eq(addresses.id, id));
+}

@@ -1,0 +1,70 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../../db/client.js';
+import type { StreetSource } from '../../../db/schema/geocoding.js';
+import { stageNames, stageRows, type AddressRow } from './staging.js';
+
+/** Serialises writers of the address index until the transaction ends. Searches are not blocked. */
+export async function lockAddressIndex(transaction: Database): Promise<void> {
+  await transaction.execute(sql`lock table cities in exclusive mode`);
+}
+
+/** Replaces the streets and house numbers of every city that occurs in `rows`. */
+export async function replaceStreets(
+  transaction: Database,
+  rows: AsyncIterable<AddressRow> | AddressRow[],
+  source: StreetSource,
+): Promise<void> {
+  await stageRows(transaction, rows);
+  await stageNames(transaction);
+  await transaction.execute(sql`
+    update cities set street_source = ${source} where id in (select city_id from staged_names)`);
+  await transaction.execute(sql`
+    delete from streets where city_id in (select city_id from staged_names)`);
+  await insertStreets(transaction);
+  await insertSegments(transaction);
+  await insertAddressPoints(transaction);
+}
+
+async function insertStreets(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    insert into streets (city_id, search_key, lexemes, district_count, house_count, lat, lng)
+    select city_id, search_key, min(lexemes)::tsvector,
+      greatest(count(distinct district), 1), count(distinct number), avg(lat), avg(lng)
+    from staged_rows join staged_names using (city_id, name)
+    group by city_id, search_key`);
+  // The next statement's plan depends on the new row count.
+  await transaction.execute(sql`analyze streets`);
+}
+
+// A row without a number locates the segment itself. Otherwise the mean of its houses does.
+async function insertSegments(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    insert into street_segments (street_id, name, district, lat, lng)
+    select streets.id, name, district,
+      coalesce(avg(staged.lat) filter (where number is null), avg(staged.lat))::numeric(9, 6),
+      coalesce(avg(staged.lng) filter (where number is null), avg(staged.lng))::numeric(9, 6)
+    from staged_rows staged
+      join staged_names using (city_id, name)
+      join streets using (city_id, search_key)
+    group by streets.id, name, district`);
+  await transaction.execute(sql`analyze street_segments`);
+}
+
+// A building repeats once per dwelling. Its median row is kept, since a mean would follow outliers.
+async function insertAddressPoints(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    insert into address_points (segment_id, number, lat, lng)
+    select segment_id, number, position[1], position[2]
+    from (
+      select segment.id as segment_id, number,
+        percentile_disc(0.5) within group (order by array[staged.lat, staged.lng]) as position
+      from staged_rows staged
+        join staged_names using (city_id, name)
+        join streets using (city_id, search_key)
+        join street_segments segment on segment.street_id = streets.id
+          and segment.name = staged.name
+          and coalesce(segment.district, '') = coalesce(staged.district, '')
+      where number is not null
+      group by segment.id, number
+    ) buildings`);
+}
