@@ -1,5 +1,6 @@
 import type { Dependencies } from '../dependencies.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.js';
+import { expirePendingOrders } from '../modules/orders/expirePendingOrders.js';
 import { markSilentSellersOffline } from '../modules/sellers/markSilentSellersOffline.js';
 
 const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };
@@ -12,6 +13,7 @@ interface Job {
 
 export const jobs: Job[] = [
   // Each job reads its deadlines from the database.
+  { cronPattern: CRON.everySecond, runJob: expirePendingOrders },
   { cronPattern: CRON.everyMinute, runJob: markSilentSellersOffline },
   { cronPattern: CRON.hourly, runJob: deleteExpiredSessions },
 ];

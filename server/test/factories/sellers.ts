@@ -40,6 +40,10 @@ export async function createCatalogItem(seller, fields = {}) {
   return item;
 }
 
+export async function updateCatalogItem(item, fields) {
+  await db.update(catalogItems).set(fields).where(eq(catalogItems.id, item.id));
+}
+
 /** An offline seller whose catalog holds one gas `item`. */
 export async function createApprovedSeller({ stock = 10, priceCents = 11_500, ...fields } = {}) {
   const seller = await createDraftSeller(fields);

@@ -7,7 +7,8 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { calculateDistanceKm, roundDistanceKm, type Coordinates } from '../../utils/geo.js';
 import { hashSha256 } from '../../utils/hash.js';
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../utils/time.js';
+import { addMilliseconds, SECOND_MS } from '../../utils/time.js';
+import { getOnlinePosition } from '../sellers/presence.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import type { PlaceOrderInput } from './inputSchemas.js';
 import { lockSellers, lockUser } from './locks.js';
@@ -19,7 +20,6 @@ import { priceOrder } from './priceOrder.js';
 import type { Order } from './schemas.js';
 
 const OFFER_TIMEOUT_MS = 60 * SECOND_MS;
-const PRESENCE_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_OPEN_ORDERS = 3;
 
 interface OrderRequest {
@@ -133,12 +133,9 @@ async function lockAvailableSeller(
   const [seller] = await lockSellers(transaction, [sellerId]);
   if (!seller) throw new ApiError('NOT_FOUND', `sellerId=${sellerId} does not exist`);
 
-  const { online, lastLat, lastLng, lastSeenAt } = seller;
-  const hasRecentPing =
-    lastSeenAt && transaction.clock.getNow() < addMilliseconds(lastSeenAt, PRESENCE_TIMEOUT_MS);
-  if (!online || !hasRecentPing || lastLat === null || lastLng === null) {
-    throw new ApiError('SELLER_OFFLINE', `sellerId=${sellerId} is offline`);
-  }
+  const position = getOnlinePosition(seller, transaction.clock.getNow());
+  if (!position) throw new ApiError('SELLER_OFFLINE', `sellerId=${sellerId} is offline`);
+
   await assertSellerIsFree(transaction, sellerId);
-  return { lat: lastLat, lng: lastLng };
+  return position;
 }
