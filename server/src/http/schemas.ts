@@ -24,10 +24,13 @@ export function createOptionalTextSchema(
 
 /** A number in a query string. z.coerce.number() would read an empty `?lat=` as 0. */
 export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
-  return z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
-    schema,
-  );
+  // Without nonoptional(), openapi.json would list a preprocessed parameter as optional.
+  return z
+    .preprocess(
+      (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+      schema,
+    )
+    .nonoptional();
 }
 
 export function createListSchema<Item extends z.ZodType>(
@@ -39,8 +42,13 @@ export function createListSchema<Item extends z.ZodType>(
 /** A Date in a service function and an ISO 8601 string in the response. */
 export const timestampSchema = z.date().meta({ format: 'date-time' });
 
-export const latSchema = z.number().min(-90).max(90);
-export const lngSchema = z.number().min(-180).max(180);
+// PostgreSQL raises an underflow error when it computes a distance from a value such as 1e-300.
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < 1e-9 ? 0 : degrees;
+}
+
+export const latSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const lngSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 
 export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 export const pageQuerySchema = z.object({
