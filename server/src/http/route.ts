@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import type { z } from 'zod';
-import { roleEnum, type Role } from '../db/schema/users.js';
+import { roleEnum, type Locale, type Role } from '../db/schema/users.js';
 import type { Dependencies } from '../dependencies.js';
 import type { ErrorCode } from '../errors.js';
 import type { AuthenticatedUser } from '../modules/auth/sessions.js';
@@ -19,7 +19,11 @@ interface InputSchemas {
 
 type Input<Schemas extends InputSchemas> = {
   [Part in keyof Schemas]: z.output<Schemas[Part]>;
-} & { clientAddress: string };
+} & {
+  clientAddress: string;
+  /** By the Accept-Language header. */
+  getBrowserLocale: () => Locale;
+};
 
 interface RouteContract<Schemas extends InputSchemas, Response extends z.ZodType> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -97,5 +101,6 @@ function parseRequest<Schemas extends InputSchemas>(
     headers: headers && parseInput(headers, request.headers),
     body: body && parseInput(body, request.body ?? {}),
     clientAddress: request.ip ?? '',
+    getBrowserLocale: () => (request.acceptsLanguages('pt', 'en') === 'en' ? 'en' : 'pt-BR'),
   } as Input<Schemas>;
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { catalogItems } from '../../src/db/schema/catalog.js';
 import { sellerProfiles } from '../../src/db/schema/sellers.js';
 import { clock, db } from '../testServer.js';
-import { BUYER_POSITION, createSignedInUser } from './users.js';
+import { BUYER_POSITION, createBuyerWithoutAddress, createSignedInUser } from './users.js';
 
 const KM_PER_DEGREE_OF_LATITUDE = (6371 * Math.PI) / 180;
 
@@ -66,4 +66,28 @@ export async function createOnlineSeller({ distanceKm = 1, ...fields } = {}) {
 export async function getStock(item) {
   const [row] = await db.select().from(catalogItems).where(eq(catalogItems.id, item.id));
   return row.stock;
+}
+
+export async function getSellerRow(seller) {
+  const [row] = await db.select().from(sellerProfiles).where(eq(sellerProfiles.userId, seller.id));
+  return row;
+}
+
+export function buildPing({ distanceKm = 1, ...fields } = {}) {
+  return { ...getPositionAtDistance(distanceKm), at: clock.getNow().toISOString(), ...fields };
+}
+
+/** Takes the options of `buildPing`. */
+export function sendPing(seller, options = {}) {
+  return seller.client.post('/sellers/me/location').send(buildPing(options));
+}
+
+/** The sellers that a buyer at BUYER_POSITION sees. */
+export async function listNearbySellers(query = {}) {
+  const buyer = await createBuyerWithoutAddress();
+  const response = await buyer.client
+    .get('/sellers/nearby')
+    .query({ ...BUYER_POSITION, ...query })
+    .expect(200);
+  return response.body.items;
 }

@@ -8,9 +8,12 @@ import type { NearbyQuery, NearbySeller } from './schemas.js';
 
 // Parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
 //
-// `candidates` reads the GiST index in Mercator order, which differs slightly from haversine
-// order, so it takes 60 rows to find the 50 nearest. Its presence filter is a subtraction because
-// `last_seen_at > …` makes the planner choose a sequential scan once its statistics are stale.
+// `candidates` reads the GiST index in Mercator order, which can swap two sellers whose haversine
+// distances differ by under 0.2%. With 60 rows the 50 nearest are exact, unless more than 10 other
+// sellers are that close to the 50th's distance.
+//
+// The presence filter is a subtraction because `last_seen_at > …` makes the planner choose a
+// sequential scan once its statistics are stale.
 const NEARBY_SELLERS_SQL = `
   with candidates as (
     select user_id, vehicle, rating_avg, rating_count, last_lat, last_lng,

@@ -1,4 +1,5 @@
-import { defineRoute } from '../../http/route.js';
+import { z } from 'zod';
+import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { createListSchema, idParamsSchema } from '../../http/schemas.js';
 import { findNearbySellers } from './findNearbySellers.js';
 import { getDaySummary } from './getDaySummary.js';
@@ -15,6 +16,7 @@ import {
 } from './schemas.js';
 import { getSellerById, getSellerByReferralCode } from './sellerDetail.js';
 import { setAvailability } from './setAvailability.js';
+import { renderSharePage } from './sharePage.js';
 
 export const sellerRoutes = [
   defineRoute({
@@ -71,5 +73,15 @@ export const sellerRoutes = [
     response: sellerProfileSchema,
     errorCodes: ['SELLER_NOT_APPROVED', 'BILLING_BLOCKED'],
     handler: (dependencies, { user, body }) => setAvailability(dependencies, user.id, body),
+  }),
+  definePublicRoute({
+    method: 'get',
+    path: '/s/:code',
+    summary: "Show a page that opens a seller's store in the app",
+    input: { params: referralCodeParamsSchema },
+    response: z.string(),
+    responseContentType: 'text/html',
+    handler: (_dependencies, { params, getBrowserLocale }) =>
+      renderSharePage(params.code, getBrowserLocale()),
   }),
 ];
