@@ -80,6 +80,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The browser resolves these imports against the server's URL.
+    files: ['server/public/*.js'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^/assets/'] }] },
+  },
+  {
     // Playwright's fixtures receive a function named `use`, which is not React's hook.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

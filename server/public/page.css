@@ -79,10 +79,14 @@ header img {
   border-radius: 14px;
 }
 
-main {
+main,
+section {
   display: flex;
   flex-direction: column;
   gap: 12px;
+}
+
+main {
   width: min(100% - 32px, 400px);
   margin: -40px auto 0;
   padding: 24px 20px 20px;
@@ -96,6 +100,8 @@ main {
 h1 {
   font-size: 1.4375rem;
   line-height: 1.26;
+  text-wrap: balance;
+  outline: none;
 }
 
 p {

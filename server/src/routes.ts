@@ -7,6 +7,7 @@ import { geocodingRoutes } from './modules/geocoding/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
+import { passkeyRoutes } from './modules/passkeys/routes.js';
 import { ratingRoutes } from './modules/ratings/routes.js';
 import { sellerRoutes } from './modules/sellers/routes.js';
 import { trackingRoutes } from './modules/tracking/routes.js';
@@ -14,6 +15,7 @@ import { trackingRoutes } from './modules/tracking/routes.js';
 export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
   ...authRoutes,
+  ...passkeyRoutes,
   ...accountRoutes,
   ...addressRoutes,
   ...geocodingRoutes,

@@ -17,7 +17,17 @@ export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>)
   const transport = createTransport(config.SMTP_URL, { from: config.MAIL_FROM });
   return {
     async sendMail(message) {
-      await transport.sendMail(message);
+      await transport.sendMail(message).catch(throwRedactedError);
     },
   };
+}
+
+// The original message quotes the SMTP reply, which can contain the recipient's address.
+function throwRedactedError(error: {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}): never {
+  const { code, command, responseCode } = error;
+  throw new Error(`SMTP failure: code=${code} command=${command} responseCode=${responseCode}`);
 }

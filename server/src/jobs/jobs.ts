@@ -1,6 +1,10 @@
 import type { Dependencies } from '../dependencies.js';
+import { deleteExpiredPings } from '../modules/accounts/deleteExpiredPings.js';
+import { purgeAccounts } from '../modules/accounts/purgeAccounts.js';
+import { deleteExpiredResetCodes } from '../modules/auth/resetCodes.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.js';
 import { expirePendingOrders } from '../modules/orders/expirePendingOrders.js';
+import { deleteExpiredPasskeyFlows } from '../modules/passkeys/flows.js';
 import { markSilentSellersOffline } from '../modules/sellers/markSilentSellersOffline.js';
 
 const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };
@@ -16,4 +20,8 @@ export const jobs: Job[] = [
   { cronPattern: CRON.everySecond, runJob: expirePendingOrders },
   { cronPattern: CRON.everyMinute, runJob: markSilentSellersOffline },
   { cronPattern: CRON.hourly, runJob: deleteExpiredSessions },
+  { cronPattern: CRON.hourly, runJob: deleteExpiredResetCodes },
+  { cronPattern: CRON.hourly, runJob: deleteExpiredPasskeyFlows },
+  { cronPattern: CRON.hourly, runJob: deleteExpiredPings },
+  { cronPattern: CRON.hourly, runJob: purgeAccounts },
 ];

@@ -14,7 +14,7 @@ export const phoneSchema = z
   .overwrite((phone) => phone.replaceAll(/\D/g, '').replace(DIALLING_PREFIX, ''))
   .refine((phone) => isValidPhone(phone), 'Expected a Brazilian phone number with its area code');
 export const localeSchema = z.enum(localeEnum.enumValues).meta({ id: 'Locale' });
-export const themePrefSchema = z.enum(themePrefEnum.enumValues).meta({ id: 'ThemePref' });
+const themePrefSchema = z.enum(themePrefEnum.enumValues).meta({ id: 'ThemePref' });
 
 export const userSchema = z
   .object({
@@ -32,4 +32,15 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const updateProfileSchema = z
+  .object({
+    name: nameSchema,
+    phone: phoneSchema,
+    themePref: themePrefSchema,
+    locale: localeSchema,
+  })
+  .partial()
+  .meta({ id: 'UpdateProfileInput' });
+
+export type UpdateProfileInput = z.output<typeof updateProfileSchema>;
 export type User = z.output<typeof userSchema>;

@@ -17,6 +17,19 @@ export async function getUser({ db }: ServiceContext, userId: string): Promise<U
   return presentUser(getOnlyRow(await db.select().from(users).where(eq(users.id, userId))));
 }
 
+/** The first lock of a transaction. It does not block inserts that reference the user. */
+export async function lockUser({ db }: Transaction, userId: string): Promise<UserRow> {
+  return getOnlyRow(await db.select().from(users).where(eq(users.id, userId)).for('no key update'));
+}
+
+export async function findUserByEmail(
+  { db }: ServiceContext,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
 /** A seller also gets a draft profile. */
 export async function createUser({ db, clock }: Transaction, newUser: NewUser): Promise<UserRow> {
   const [user] = await db

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/queries.js';
 import { sessions, users, type Role, type UserRow } from '../../db/schema/users.js';
@@ -6,6 +5,7 @@ import type { ServiceContext } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { hashSha256 } from '../../utils/hash.js';
 import { addMilliseconds, DAY_MS } from '../../utils/time.js';
+import { generateToken } from '../../utils/tokens.js';
 import { presentUser } from '../accounts/users.js';
 import type { Session } from './schemas.js';
 
@@ -25,7 +25,7 @@ export async function createSession(
 ): Promise<Session> {
   if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `userId=${user.id} is suspended`);
 
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   const durationMs = rememberMe ? REMEMBERED_SESSION_MS : UNREMEMBERED_SESSION_MS;
   const expiresAt = addMilliseconds(clock.getNow(), durationMs);
   await db.insert(sessions).values({ userId: user.id, tokenHash: hashSha256(token), expiresAt });
@@ -59,9 +59,15 @@ export async function authenticateToken(
   return user;
 }
 
-/** Deletes the sessions that match `filter` and disconnects their sockets. */
-export async function revokeSessions({ db, realtime }: ServiceContext, filter: SQL): Promise<void> {
-  const revokedSessions = await db.delete(sessions).where(filter).returning({ id: sessions.id });
+/** Deletes the sessions that match all `filters` and disconnects their sockets. */
+export async function revokeSessions(
+  { db, realtime }: ServiceContext,
+  ...filters: [SQL, ...SQL[]]
+): Promise<void> {
+  const revokedSessions = await db
+    .delete(sessions)
+    .where(and(...filters))
+    .returning({ id: sessions.id });
   realtime.disconnectSessions(revokedSessions.map((session) => session.id));
 }
 

@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
-import { users } from '../../db/schema/users.js';
+import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { findUserByEmail, lockUser } from '../accounts/users.js';
 import { verifyPassword } from './passwords.js';
 import type { Session, SignInInput } from './schemas.js';
 import { createSession } from './sessions.js';
@@ -11,16 +11,23 @@ export async function signIn(
   input: SignInInput,
   clientAddress: string,
 ): Promise<Session> {
-  const { db, rateLimiters } = dependencies;
+  const { failedSignIn } = dependencies.rateLimiters;
   const rateLimitKey = `${input.email} ${clientAddress}`;
-  await rateLimiters.failedSignIn.consumeAttempt(rateLimitKey);
+  await failedSignIn.consumeAttempt(rateLimitKey);
 
-  const [user] = await db.select().from(users).where(eq(users.email, input.email));
+  const user = await findUserByEmail(dependencies, input.email);
   const isPasswordCorrect = await verifyPassword(user?.passwordHash, input.password);
-  if (!user || !isPasswordCorrect) {
-    throw new ApiError('INVALID_CREDENTIALS', 'The email or password is wrong');
-  }
+  if (!user || !isPasswordCorrect) throwInvalidCredentials();
+  await failedSignIn.refundAttempt(rateLimitKey);
 
-  await rateLimiters.failedSignIn.refundAttempt(rateLimitKey);
-  return createSession(dependencies, user, input.rememberMe);
+  return runInTransaction(dependencies, async (transaction) => {
+    // A password replaced during the verification must not create a session after the revocation.
+    const currentUser = await lockUser(transaction, user.id);
+    if (currentUser.passwordHash !== user.passwordHash) throwInvalidCredentials();
+    return createSession(transaction, currentUser, input.rememberMe);
+  });
+}
+
+function throwInvalidCredentials(): never {
+  throw new ApiError('INVALID_CREDENTIALS', 'The email or password is wrong');
 }

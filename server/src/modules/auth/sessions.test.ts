@@ -1,0 +1,92 @@
+import { describe, expect, it } from 'vitest';
+import { createPasswordUser, getSessionUser, signIn } from '../../../test/factories/accounts.js';
+import { createOnlineSeller } from '../../../test/factories/sellers.js';
+import { createBuyer } from '../../../test/factories/users.js';
+import { connectSocket, waitForEvent } from '../../../test/sockets.js';
+import { advanceClock, db, dependencies } from '../../../test/testServer.js';
+import { sessions } from '../../db/schema/users.js';
+import { hashSha256 } from '../../utils/hash.js';
+import { DAY_MS } from '../../utils/time.js';
+import { getSellerProfile } from '../sellers/profile.js';
+import { deleteExpiredSessions } from './sessions.js';
+
+it('stores the hash of a token', async () => {
+  const { token } = await createPasswordUser();
+
+  expect(await db.select().from(sessions)).toMatchObject([{ tokenHash: hashSha256(token) }]);
+});
+
+describe.each([
+  { rememberMe: true, lifetimeDays: 30 },
+  { rememberMe: false, lifetimeDays: 1 },
+])('with rememberMe=$rememberMe and lifetimeDays=$lifetimeDays', ({ rememberMe, lifetimeDays }) => {
+  it('accepts the token until it expires', async () => {
+    const user = await createPasswordUser({ rememberMe });
+
+    advanceClock(lifetimeDays * DAY_MS - 1);
+
+    expect((await user.client.get('/me')).status).toBe(200);
+  });
+
+  it('refuses the expired token', async () => {
+    const user = await createPasswordUser({ rememberMe });
+
+    advanceClock(lifetimeDays * DAY_MS);
+
+    expect((await user.client.get('/me')).body.code).toBe('UNAUTHENTICATED');
+  });
+});
+
+it("disconnects an expired session's socket", async () => {
+  const socket = await connectSocket(await createPasswordUser());
+  const disconnectReason = waitForEvent(socket, 'disconnect');
+  advanceClock(30 * DAY_MS);
+
+  await deleteExpiredSessions(dependencies);
+
+  expect(await disconnectReason).toBe('io server disconnect');
+});
+
+describe('signing out', () => {
+  it('revokes the token', async () => {
+    const user = await createBuyer();
+
+    await user.client.post('/auth/sign-out');
+
+    expect((await user.client.get('/me')).body.code).toBe('UNAUTHENTICATED');
+  });
+
+  it("keeps the user's other tokens", async () => {
+    const user = await createPasswordUser();
+    const otherSession = await getSessionUser(signIn());
+
+    await user.client.post('/auth/sign-out').expect(204);
+
+    expect((await otherSession.client.get('/me')).status).toBe(200);
+  });
+
+  it("disconnects the token's socket", async () => {
+    const user = await createBuyer();
+    const disconnectReason = waitForEvent(await connectSocket(user), 'disconnect');
+
+    await user.client.post('/auth/sign-out');
+
+    expect(await disconnectReason).toBe('io server disconnect');
+  });
+
+  it("refuses the token's next handshake", async () => {
+    const user = await createBuyer();
+
+    await user.client.post('/auth/sign-out');
+
+    await expect(connectSocket(user)).rejects.toThrow('UNAUTHENTICATED');
+  });
+
+  it('takes a seller offline', async () => {
+    const seller = await createOnlineSeller();
+
+    await seller.client.post('/auth/sign-out');
+
+    expect((await getSellerProfile(dependencies, seller.id)).online).toBe(false);
+  });
+});
