@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: './test/globalSetup.ts',
+    // Vitest does not transform the modules of a worker thread, such as the face detector's.
+    execArgv: ['--require', 'tsx/cjs'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
