@@ -1,4 +1,8 @@
+import { isValidPixKey } from '@brazilian-utils/brazilian-utils';
 import { z } from 'zod';
+
+// A BR Code keeps only the ASCII characters of a text, and cannot hold an empty one.
+const brCodeTextSchema = z.string().regex(/[a-z]/i, 'Expected at least one letter from A to Z');
 
 const configSchema = z
   .object({
@@ -8,10 +12,18 @@ const configSchema = z
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-    PIX_KEY: z.string().max(77),
-    PIX_MERCHANT_NAME: z.string().max(25),
-    PIX_MERCHANT_CITY: z.string().max(15),
-    PIX_WEBHOOK_SECRET: z.string().optional(),
+    PIX_KEY: z
+      .string()
+      .refine(
+        (key) => isValidPixKey(key),
+        'Expected a CPF, CNPJ, email, mobile phone or random key',
+      ),
+    PIX_MERCHANT_NAME: brCodeTextSchema.max(25),
+    PIX_MERCHANT_CITY: brCodeTextSchema.max(15),
+    PIX_WEBHOOK_SECRET: z
+      .string()
+      .regex(/^[\w-]{16,}$/, 'Expected 16 or more letters, digits, hyphens or underscores')
+      .optional(),
     PASSKEY_EXTRA_REDIRECT_URI: z.url().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),

@@ -2,6 +2,7 @@ import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/accounts/routes.js';
 import { addressRoutes } from './modules/addresses/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { billingRoutes } from './modules/billing/routes.js';
 import { catalogRoutes } from './modules/catalog/routes.js';
 import { geocodingRoutes } from './modules/geocoding/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -11,6 +12,7 @@ import { passkeyRoutes } from './modules/passkeys/routes.js';
 import { ratingRoutes } from './modules/ratings/routes.js';
 import { sellerRoutes } from './modules/sellers/routes.js';
 import { trackingRoutes } from './modules/tracking/routes.js';
+import { verificationRoutes } from './modules/verification/routes.js';
 
 export const routes: Route[] = [
   // The order of this list is the order of openapi.json.
@@ -24,6 +26,8 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...orderRoutes,
   ...ratingRoutes,
+  ...verificationRoutes,
+  ...billingRoutes,
   ...notificationRoutes,
   ...healthRoutes,
 ];

@@ -1,4 +1,4 @@
-import { lt, type SQL } from 'drizzle-orm';
+import { gt, lt, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 const PAGE_SIZE = 20;
@@ -14,6 +14,11 @@ export interface Page<Item> {
 /** A history is ordered by descending `sequence`, and its cursor is the last one returned. */
 export function buildCursorFilter(sequence: PgColumn, cursor?: string): SQL | undefined {
   return cursor === undefined ? undefined : lt(sequence, Number(cursor));
+}
+
+/** A queue is ordered by ascending `sequence`. */
+export function buildQueueCursorFilter(sequence: PgColumn, cursor?: string): SQL | undefined {
+  return cursor === undefined ? undefined : gt(sequence, Number(cursor));
 }
 
 export function buildPage<Row extends { sequence: number }, Item>(

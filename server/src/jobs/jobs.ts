@@ -5,6 +5,7 @@ import { deleteExpiredResetCodes } from '../modules/auth/resetCodes.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.js';
 import { expirePendingOrders } from '../modules/orders/expirePendingOrders.js';
 import { deleteExpiredPasskeyFlows } from '../modules/passkeys/flows.js';
+import { runBillingCycle } from '../modules/billing/runBillingCycle.js';
 import { markSilentSellersOffline } from '../modules/sellers/markSilentSellersOffline.js';
 
 const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };
@@ -24,4 +25,6 @@ export const jobs: Job[] = [
   { cronPattern: CRON.hourly, runJob: deleteExpiredPasskeyFlows },
   { cronPattern: CRON.hourly, runJob: deleteExpiredPings },
   { cronPattern: CRON.hourly, runJob: purgeAccounts },
+  // One minute past the hour, so that the month has also ended on an instance whose clock lags.
+  { cronPattern: '1 * * * *', runJob: runBillingCycle },
 ];
