@@ -12,7 +12,7 @@ export async function runCommand(command: (databaseUrl: string) => Promise<void>
   }
 }
 
-function describeError(error: unknown): string {
+export function describeError(error: unknown): string {
   if (error instanceof DrizzleQueryError) return describeError(error.cause);
   if (error instanceof AggregateError) return describeError(error.errors[0]);
   return error instanceof Error ? error.message : String(error);

@@ -1,0 +1,32 @@
+/** Model-written review comments. Null is a rating without a comment. */
+export const COMMENTS_BY_STARS: Record<number, (string | null)[]> = {
+  5: [
+    'Chegou em dez minutos e ainda testou o registro com espuma.',
+    'O gás acabou no meio do almoço e nem deu tempo de a panela esfriar.',
+    null,
+    'Subiu três andares de escada com o botijão, sem reclamar.',
+    'Atendimento nota dez. Já salvei o código.',
+    'Trouxe o troco certinho e instalou tudo.',
+    null,
+    'Bah, que rapidez! Salvou a água do chimarrão.',
+    'Botijão lacrado, limpo e pelo preço do app.',
+    'Veio debaixo de chuva e chegou antes do previsto.',
+    null,
+    'Teve toda a paciência com a minha mãe. Recomendo.',
+    'Avisou que a mangueira estava vencida. Ganhou uma cliente.',
+    null,
+    'Terceira vez que peço e nunca atrasou.',
+    'Tri bom, paguei no PIX na porta.',
+    'Educação e cuidado do começo ao fim.',
+  ],
+  4: [
+    'Tudo certo, só demorou um pouco mais que o previsto.',
+    null,
+    'Bom atendimento. A maquininha custou a pegar sinal.',
+    'Entrega rápida, mas tocou no apartamento errado.',
+    'Preço justo. O botijão veio meio arranhado.',
+    null,
+    'Boa entrega. Faltou só avisar que tinha chegado.',
+  ],
+  3: ['Demorou para aceitar o pedido.', 'Veio sem troco e tive que pagar no PIX.', null],
+};
