@@ -1,10 +1,10 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/queries.js';
 import { addresses } from '../../db/schema/addresses.js';
-import { users } from '../../db/schema/users.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies, ServiceContext } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { lockUser } from '../accounts/users.js';
 import type { Address, AddressInput, AddressUpdate } from './schemas.js';
 
 const MAX_ADDRESS_COUNT = 20;
@@ -69,7 +69,7 @@ export function deleteAddress(
 
 // The lock is on the user's row, since locks on address rows would not block a concurrent insert.
 async function lockAddresses(transaction: Transaction, userId: string): Promise<Address[]> {
-  await transaction.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  await lockUser(transaction, userId);
   return listAddresses(transaction, userId);
 }
 

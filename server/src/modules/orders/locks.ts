@@ -3,10 +3,8 @@
 // Every write to an order holds its seller's lock, so that lock also keeps the order unchanged.
 // FOR NO KEY UPDATE, unlike FOR UPDATE, does not block foreign key checks on the locked row.
 import { and, eq, inArray } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/queries.js';
 import { orders } from '../../db/schema/orders.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
-import { users, type UserRow } from '../../db/schema/users.js';
 import type { Transaction } from '../../db/transaction.js';
 import {
   buildPartyFilter,
@@ -14,10 +12,6 @@ import {
   type OrderDetails,
   type OrderParty,
 } from './orderDetails.js';
-
-export async function lockUser({ db }: Transaction, userId: string): Promise<UserRow> {
-  return getOnlyRow(await db.select().from(users).where(eq(users.id, userId)).for('no key update'));
-}
 
 export async function lockSellers(
   { db }: Transaction,

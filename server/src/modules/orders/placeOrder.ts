@@ -8,10 +8,11 @@ import { ApiError } from '../../errors.js';
 import { calculateDistanceKm, roundDistanceKm, type Coordinates } from '../../utils/geo.js';
 import { hashSha256 } from '../../utils/hash.js';
 import { addMilliseconds, SECOND_MS } from '../../utils/time.js';
+import { lockUser } from '../accounts/users.js';
 import { getOnlinePosition } from '../sellers/presence.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import type { PlaceOrderInput } from './inputSchemas.js';
-import { lockSellers, lockUser } from './locks.js';
+import { lockSellers } from './locks.js';
 import { findOrderDetails, type OrderDetails } from './orderDetails.js';
 import { emitNewOrder, notifyParties } from './orderEvents.js';
 import { OPEN_ORDER_FILTER } from './orderStatus.js';
@@ -34,6 +35,9 @@ export function placeOrder(dependencies: Dependencies, request: OrderRequest): P
     const buyer = await lockUser(transaction, request.buyerId);
     if (buyer.suspendedAt) {
       throw new ApiError('ACCOUNT_SUSPENDED', `userId=${buyer.id} was suspended`);
+    }
+    if (buyer.deletionRequestedAt) {
+      throw new ApiError('FORBIDDEN', `userId=${buyer.id} has a pending deletion request`);
     }
 
     const order =
