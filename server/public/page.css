@@ -105,6 +105,7 @@ h1 {
 }
 
 p {
+  text-wrap: balance;
   color: var(--text-muted);
 }
 

@@ -11,7 +11,8 @@ async function startSmtpServer(options = {}) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, done) => done(null, { user: { username, password } }),
+    onAuth: ({ username, password }, _session, done) =>
+      done(null, { user: { username, password } }),
     async onData(stream, { user, envelope }, done) {
       deliveries.push({ user, envelope, source: await text(stream) });
       done();

@@ -3,9 +3,9 @@ import { deleteExpiredPings } from '../modules/accounts/deleteExpiredPings.js';
 import { purgeAccounts } from '../modules/accounts/purgeAccounts.js';
 import { deleteExpiredResetCodes } from '../modules/auth/resetCodes.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.js';
+import { runBillingCycle } from '../modules/billing/runBillingCycle.js';
 import { expirePendingOrders } from '../modules/orders/expirePendingOrders.js';
 import { deleteExpiredPasskeyFlows } from '../modules/passkeys/flows.js';
-import { runBillingCycle } from '../modules/billing/runBillingCycle.js';
 import { markSilentSellersOffline } from '../modules/sellers/markSilentSellersOffline.js';
 
 const CRON = { everySecond: '* * * * * *', everyMinute: '* * * * *', hourly: '0 * * * *' };

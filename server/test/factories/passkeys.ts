@@ -12,7 +12,9 @@ const FLOW_REQUEST = {
 };
 
 export function startSignInFlow(fields = {}) {
-  return anonymousClient.post('/auth/passkey/start').send({ ...FLOW_REQUEST, intent: 'sign_in', ...fields });
+  return anonymousClient
+    .post('/auth/passkey/start')
+    .send({ ...FLOW_REQUEST, intent: 'sign_in', ...fields });
 }
 
 export function startSignUpFlow(fields = {}) {
@@ -31,12 +33,20 @@ export async function openPage(startRequest) {
   const { text, headers } = await anonymousClient.get(path).expect(200);
   const [, ceremonyType] = text.match(/data-ceremony-type="(.+?)"/);
   const [, options] = text.match(/data-options="(.+?)"/);
-  return { path, text, headers, ceremonyType, options: JSON.parse(options.replaceAll('&quot;', '"')) };
+  return {
+    path,
+    text,
+    headers,
+    ceremonyType,
+    options: JSON.parse(options.replaceAll('&quot;', '"')),
+  };
 }
 
 export function submitCeremony({ path, ceremonyType, options }, authenticator) {
   const createCredential = ceremonyType === 'registration' ? createRegistration : createAssertion;
-  return anonymousClient.post(`${path}/${ceremonyType}`).send(createCredential(authenticator, options));
+  return anonymousClient
+    .post(`${path}/${ceremonyType}`)
+    .send(createCredential(authenticator, options));
 }
 
 export async function obtainCode(startRequest, authenticator = createAuthenticator()) {

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { createPasswordUser, CREDENTIALS, getSessionUser, signIn } from '../../../test/factories/accounts.js';
+import { runConcurrently } from '../../../test/concurrency.js';
+import {
+  createPasswordUser,
+  CREDENTIALS,
+  getSessionUser,
+  signIn,
+} from '../../../test/factories/accounts.js';
 import { createPasskeyUser } from '../../../test/factories/passkeys.js';
 import { db } from '../../../test/testServer.js';
 import { sessions } from '../../db/schema/users.js';
@@ -34,16 +40,19 @@ it("revokes the user's other tokens", async () => {
 it('leaves no session to concurrent sign-ins with the old password', async () => {
   const user = await createPasswordUser();
 
-  await Promise.all([changePassword(user), ...Array.from({ length: 8 }, () => signIn())]);
+  await Promise.all([changePassword(user), runConcurrently(8, signIn)]);
 
   expect(await db.$count(sessions)).toBe(1);
 });
 
-it.each(['wrong-password', undefined])('refuses currentPassword=%s without a 401', async (currentPassword) => {
-  const response = await changePassword(await createPasswordUser(), { currentPassword });
+it.each(['wrong-password', undefined])(
+  'refuses currentPassword=%s without a 401',
+  async (currentPassword) => {
+    const response = await changePassword(await createPasswordUser(), { currentPassword });
 
-  expect(response).toMatchObject({ status: 409, body: { code: 'WRONG_PASSWORD' } });
-});
+    expect(response).toMatchObject({ status: 409, body: { code: 'WRONG_PASSWORD' } });
+  },
+);
 
 it('sets the first password of an account that has only passkeys', async () => {
   await changePassword(await createPasskeyUser(), { currentPassword: undefined });
@@ -53,7 +62,7 @@ it('sets the first password of an account that has only passkeys', async () => {
 
 it('limits a user to 10 wrong passwords', async () => {
   const user = await createPasswordUser();
-  await Promise.all(Array.from({ length: 10 }, () => changePassword(user, { currentPassword: 'wrong' })));
+  await runConcurrently(10, () => changePassword(user, { currentPassword: 'wrong' }));
 
   const response = await changePassword(user);
 

@@ -1,7 +1,14 @@
 import { describe, expect, it, vi } from 'vitest';
+import { countOutcomes, runConcurrently } from '../../../test/concurrency.js';
 import { getSessionUser, signIn } from '../../../test/factories/accounts.js';
 import { createBuyer } from '../../../test/factories/users.js';
-import { advanceClock, anonymousClient, db, dependencies, mailer } from '../../../test/testServer.js';
+import {
+  advanceClock,
+  anonymousClient,
+  db,
+  dependencies,
+  mailer,
+} from '../../../test/testServer.js';
 import { passwordResetCodes } from '../../db/schema/passwordResets.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { suspendUser } from '../accounts/suspension.js';
@@ -13,7 +20,9 @@ function requestReset({ email }) {
 }
 
 function confirmReset({ email, code }) {
-  return anonymousClient.post('/auth/password-reset/confirm').send({ email, code, newPassword: 'new-password' });
+  return anonymousClient
+    .post('/auth/password-reset/confirm')
+    .send({ email, code, newPassword: 'new-password' });
 }
 
 async function createUserWithCode() {
@@ -25,7 +34,7 @@ async function createUserWithCode() {
 
 function submitWrongCodes({ email, code }, attemptCount) {
   const wrongCode = code === '000000' ? '000001' : '000000';
-  return Promise.all(Array.from({ length: attemptCount }, () => confirmReset({ email, code: wrongCode }).expect(400)));
+  return runConcurrently(attemptCount, () => confirmReset({ email, code: wrongCode }).expect(400));
 }
 
 describe('requesting a code', () => {
@@ -74,7 +83,7 @@ describe('requesting a code', () => {
 
   it('limits an email to 5 requests', async () => {
     const user = await createBuyer();
-    await Promise.all(Array.from({ length: 5 }, () => requestReset(user).expect(204)));
+    await runConcurrently(5, () => requestReset(user).expect(204));
 
     expect((await requestReset(user)).body.code).toBe('RATE_LIMITED');
   });
@@ -118,7 +127,7 @@ describe('confirming a code', () => {
 
     const responses = await Promise.all([confirmReset(user), confirmReset(user)]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
+    expect(countOutcomes(responses)).toEqual({ OK: 1, INVALID_RESET_CODE: 1 });
   });
 
   it('refuses a code after 15 minutes', async () => {

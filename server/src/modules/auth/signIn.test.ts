@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { CREDENTIALS, getSessionUser, signIn, signUp } from '../../../test/factories/accounts.js';
 import { createPasskeyUser } from '../../../test/factories/passkeys.js';
 import { dependencies } from '../../../test/testServer.js';
@@ -25,7 +26,10 @@ it("ignores the email's case and surrounding spaces", async () => {
 it('accepts either Unicode form of an accented password', async () => {
   await signUp({ email: 'bia@example.com', password: 'botijão-cheio'.normalize('NFC') });
 
-  const response = await signIn({ email: 'bia@example.com', password: 'botijão-cheio'.normalize('NFD') });
+  const response = await signIn({
+    email: 'bia@example.com',
+    password: 'botijão-cheio'.normalize('NFD'),
+  });
 
   expect(response.status).toBe(200);
 });
@@ -45,14 +49,14 @@ it('refuses an empty password for an account that has only passkeys', async () =
 });
 
 it('does not count successful sign-ins against the rate limit', async () => {
-  await Promise.all(Array.from({ length: 10 }, () => signIn()));
+  await runConcurrently(10, () => signIn());
 
   expect((await signIn()).status).toBe(200);
 });
 
 describe('after 10 failures', () => {
   beforeEach(async () => {
-    await Promise.all(Array.from({ length: 10 }, () => signIn({ password: 'wrong' }).expect(401)));
+    await runConcurrently(10, () => signIn({ password: 'wrong' }).expect(401));
   });
 
   it('refuses the correct password', async () => {

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { createPasswordUser, CREDENTIALS, PROFILE, signUp } from '../../../test/factories/accounts.js';
+import { countOutcomes, runConcurrently } from '../../../test/concurrency.js';
+import {
+  createPasswordUser,
+  CREDENTIALS,
+  PROFILE,
+  signUp,
+} from '../../../test/factories/accounts.js';
 import { startSignUpFlow } from '../../../test/factories/passkeys.js';
 import { db } from '../../../test/testServer.js';
 import { users } from '../../db/schema/users.js';
@@ -56,7 +62,7 @@ it('refuses a taken email in another case and with spaces', async () => {
 it('creates one account from concurrent requests', async () => {
   const responses = await Promise.all([signUp(), signUp(), signUp()]);
 
-  expect(responses.map((response) => response.status).sort()).toEqual([200, 409, 409]);
+  expect(countOutcomes(responses)).toEqual({ OK: 1, EMAIL_TAKEN: 2 });
 });
 
 it.each([
@@ -74,7 +80,7 @@ it.each([
 });
 
 it('limits a client address to 100 sign-ups, with a password or a passkey', async () => {
-  await Promise.all(Array.from({ length: 100 }, () => startSignUpFlow().expect(200)));
+  await runConcurrently(100, () => startSignUpFlow().expect(200));
 
   const response = await signUp();
 

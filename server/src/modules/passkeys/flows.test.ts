@@ -1,6 +1,15 @@
 import { expect, it } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
-import { createPasskeyUser, exchangeCode, obtainCode, openPage, startSignInFlow, startSignUpFlow, submitCeremony } from '../../../test/factories/passkeys.js';
+import { countOutcomes, runConcurrently } from '../../../test/concurrency.js';
+import {
+  createPasskeyUser,
+  exchangeCode,
+  obtainCode,
+  openPage,
+  startSignInFlow,
+  startSignUpFlow,
+  submitCeremony,
+} from '../../../test/factories/passkeys.js';
 import { advanceClock, db, dependencies } from '../../../test/testServer.js';
 import { passkeyFlows } from '../../db/schema/passkeys.js';
 import { MINUTE_MS } from '../../utils/time.js';
@@ -11,13 +20,18 @@ async function obtainSignInCode() {
   return obtainCode(startSignInFlow(), authenticator);
 }
 
-it.each(['botija://passkey', 'http://localhost:8081/passkey'])('redirects to %s with only a code and the state', async (redirectUri) => {
-  const page = await openPage(startSignUpFlow({ redirectUri, state: 'a&b' }));
+it.each(['botija://passkey', 'http://localhost:8081/passkey'])(
+  'redirects to %s with only a code and the state',
+  async (redirectUri) => {
+    const page = await openPage(startSignUpFlow({ redirectUri, state: 'a&b' }));
 
-  const response = await submitCeremony(page, createAuthenticator());
+    const response = await submitCeremony(page, createAuthenticator());
 
-  expect(response.body.redirectUrl.replace(/[\w-]{43}/, 'CODE')).toBe(`${redirectUri}?code=CODE&state=a%26b`);
-});
+    expect(response.body.redirectUrl.replace(/[\w-]{43}/, 'CODE')).toBe(
+      `${redirectUri}?code=CODE&state=a%26b`,
+    );
+  },
+);
 
 it.each([
   'https://other.example/passkey',
@@ -43,9 +57,9 @@ it('refuses a replayed code', async () => {
 it('accepts one of several concurrent exchanges', async () => {
   const code = await obtainSignInCode();
 
-  const responses = await Promise.all(Array.from({ length: 5 }, () => exchangeCode(code)));
+  const responses = await runConcurrently(5, () => exchangeCode(code));
 
-  expect(responses.filter((response) => response.ok)).toHaveLength(1);
+  expect(countOutcomes(responses)).toEqual({ OK: 1, INVALID_PASSKEY_CODE: 4 });
 });
 
 it('refuses a wrong verifier', async () => {
@@ -84,7 +98,7 @@ it('refuses a second ceremony of one flow', async () => {
 });
 
 it('limits a client address to 100 sign-in flows', async () => {
-  await Promise.all(Array.from({ length: 100 }, () => startSignInFlow().expect(200)));
+  await runConcurrently(100, () => startSignInFlow().expect(200));
 
   const response = await startSignInFlow();
 

@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
 import { createAssertion, createAuthenticator } from '../../../test/authenticator.js';
 import { getSessionUser } from '../../../test/factories/accounts.js';
-import { createPasskeyUser, exchangeCode, obtainCode, openPage, startSignInFlow, submitCeremony } from '../../../test/factories/passkeys.js';
+import {
+  createPasskeyUser,
+  exchangeCode,
+  obtainCode,
+  openPage,
+  startSignInFlow,
+  submitCeremony,
+} from '../../../test/factories/passkeys.js';
 import { anonymousClient, dependencies, setClock } from '../../../test/testServer.js';
 import { suspendUser } from '../accounts/suspension.js';
 

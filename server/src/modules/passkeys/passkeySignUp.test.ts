@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
 import { signUp } from '../../../test/factories/accounts.js';
-import { createPasskeyUser, exchangeCode, obtainCode, openPage, startSignUpFlow, submitCeremony } from '../../../test/factories/passkeys.js';
+import {
+  createPasskeyUser,
+  exchangeCode,
+  obtainCode,
+  openPage,
+  startSignUpFlow,
+  submitCeremony,
+} from '../../../test/factories/passkeys.js';
 import { db } from '../../../test/testServer.js';
 import { users } from '../../db/schema/users.js';
 
@@ -54,5 +61,8 @@ it.each([
 
   const response = await submitCeremony(page, { ...createAuthenticator(), ...overrides });
 
-  expect(response.body).toMatchObject({ code: 'INVALID_PASSKEY', message: expect.stringMatching(expectedMessage) });
+  expect(response.body).toMatchObject({
+    code: 'INVALID_PASSKEY',
+    message: expect.stringMatching(expectedMessage),
+  });
 });

@@ -1,7 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
 import { createPasswordUser } from '../../../test/factories/accounts.js';
-import { addPasskey, createPasskeyUser, exchangeCode, listPasskeys, obtainCode, openPage, startAddFlow, startSignInFlow } from '../../../test/factories/passkeys.js';
+import {
+  addPasskey,
+  createPasskeyUser,
+  exchangeCode,
+  listPasskeys,
+  obtainCode,
+  openPage,
+  startAddFlow,
+  startSignInFlow,
+} from '../../../test/factories/passkeys.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { setClock } from '../../../test/testServer.js';
 
