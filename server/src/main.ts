@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { systemClock } from './adapters/clock.js';
 import { createFaceDetector } from './adapters/faceDetector.js';
 import { createSmtpMailer } from './adapters/mailer.js';
@@ -7,6 +6,11 @@ import { startJobs } from './jobs/scheduler.js';
 import { startServer } from './server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+// The listeners stay registered, because under npm a signal can arrive twice.
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
 async function serveUntilSignal(): Promise<void> {
   const config = parseConfig(process.env);
@@ -20,7 +24,7 @@ async function serveUntilSignal(): Promise<void> {
   const { logger } = server.dependencies;
   logger.info({ port: server.port }, 'Server started');
 
-  const [signal] = await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const signal = await waitForStopSignal();
   logger.info({ signal }, 'Server stopping');
 
   // An unfinished transaction rolls back, and an interrupted job resumes at its next run.

@@ -3,11 +3,11 @@ import { bills } from '../../db/schema/bills.js';
 import { catalogItems } from '../../db/schema/catalog.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { orders } from '../../db/schema/orders.js';
-import { photos } from '../../db/schema/photos.js';
-import { sellerProfiles, verificationDocs } from '../../db/schema/sellers.js';
+import { sellerProfiles } from '../../db/schema/sellers.js';
 import { users } from '../../db/schema/users.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { ServiceContext } from '../../dependencies.js';
+import { deleteVerificationDocs } from '../verification/deleteVerificationDocs.js';
 
 /** Keeps the bills, and leaves the CPF to `eraseCpfsWithoutUnpaidBills`. */
 export async function anonymizeSeller(transaction: Transaction, sellerId: string): Promise<void> {
@@ -27,15 +27,6 @@ export async function anonymizeSeller(transaction: Transaction, sellerId: string
   await transaction.db.delete(catalogItems).where(eq(catalogItems.sellerId, sellerId));
   await deleteVerificationDocs(transaction, sellerId);
   await deleteNotificationsNamingSeller(transaction, sellerId);
-}
-
-async function deleteVerificationDocs({ db }: Transaction, sellerId: string): Promise<void> {
-  const docs = await db
-    .delete(verificationDocs)
-    .where(eq(verificationDocs.sellerId, sellerId))
-    .returning();
-  const photoIds = docs.flatMap((doc) => [doc.selfiePhotoId, doc.documentPhotoId]);
-  await db.delete(photos).where(inArray(photos.id, photoIds));
 }
 
 async function deleteNotificationsNamingSeller(

@@ -1,6 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isUniqueViolation } from '../../db/errors.js';
-import { photos } from '../../db/schema/photos.js';
 import { sellerProfiles, verificationDocs } from '../../db/schema/sellers.js';
 import { users } from '../../db/schema/users.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
@@ -10,6 +9,7 @@ import { normalizePhoto, savePhoto } from '../files/photos.js';
 import { getSellerProfile, lockSellerProfile } from '../sellers/profile.js';
 import type { SellerProfile } from '../sellers/schemas.js';
 import { checkSelfie } from './checkSelfie.js';
+import { deleteVerificationDocs } from './deleteVerificationDocs.js';
 import type { VerificationInput } from './schemas.js';
 
 export async function submitVerification(
@@ -73,20 +73,11 @@ async function replacePhotos(
   sellerId: string,
   { selfie, document }: { selfie: Buffer; document: Buffer },
 ): Promise<void> {
-  const { db, clock } = transaction;
-  const [previous] = await db
-    .delete(verificationDocs)
-    .where(eq(verificationDocs.sellerId, sellerId))
-    .returning();
-  if (previous) {
-    const photoIds = [previous.selfiePhotoId, previous.documentPhotoId];
-    await db.delete(photos).where(inArray(photos.id, photoIds));
-  }
-
-  await db.insert(verificationDocs).values({
+  await deleteVerificationDocs(transaction, sellerId);
+  await transaction.db.insert(verificationDocs).values({
     sellerId,
     selfiePhotoId: await savePhoto(transaction, selfie),
     documentPhotoId: await savePhoto(transaction, document),
-    submittedAt: clock.getNow(),
+    submittedAt: transaction.clock.getNow(),
   });
 }
