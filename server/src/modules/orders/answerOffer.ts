@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/queries.js';
 import type { OrderRow } from '../../db/schema/orders.js';
 import { locationPings } from '../../db/schema/pings.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { getSellerProfile } from '../sellers/profile.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import { cancelPendingOffers } from './cancelOpenOrders.js';
 import { applyCancellation } from './cancelOrder.js';
@@ -61,13 +61,11 @@ async function resetExpiredOfferCount({ db }: Transaction, sellerId: string): Pr
 }
 
 /** Copies the seller's last position, so that the buyer's map shows it before the next ping. */
-async function saveInitialPing({ db }: Transaction, order: OrderRow): Promise<void> {
-  const { lastLat, lastLng, lastSeenAt } = getOnlyRow(
-    await db.select().from(sellerProfiles).where(eq(sellerProfiles.userId, order.sellerId)),
-  );
+async function saveInitialPing(transaction: Transaction, order: OrderRow): Promise<void> {
+  const { lastLat, lastLng, lastSeenAt } = await getSellerProfile(transaction, order.sellerId);
   if (lastLat === null || lastLng === null || lastSeenAt === null) return;
 
-  await db
+  await transaction.db
     .insert(locationPings)
     .values({ orderId: order.id, lat: lastLat, lng: lastLng, at: lastSeenAt })
     .onConflictDoNothing();

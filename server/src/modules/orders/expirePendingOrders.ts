@@ -1,12 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/queries.js';
 import { orders } from '../../db/schema/orders.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
+import { lockSellerProfile } from '../sellers/profile.js';
 import { takeSellersOffline } from '../sellers/takeSellersOffline.js';
-import { lockSellers } from './locks.js';
 import { buildOverdueOfferFilter } from './orderStatus.js';
 import { transitionOrder } from './transitionOrder.js';
 
@@ -25,7 +24,7 @@ export async function expirePendingOrders(dependencies: Dependencies): Promise<v
 }
 
 async function expireOffers(transaction: Transaction, sellerId: string): Promise<void> {
-  const seller = getOnlyRow(await lockSellers(transaction, [sellerId]));
+  const seller = await lockSellerProfile(transaction, sellerId);
   const overdueFilter = buildOverdueOfferFilter(transaction.clock.getNow());
   const offers = await transaction.db
     .select()
