@@ -129,7 +129,7 @@ p {
   border-radius: 16px;
   background: var(--surface-variant);
   color: var(--text);
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 9vw);
   font-weight: 700;
   letter-spacing: 0.12em;
   user-select: all;
