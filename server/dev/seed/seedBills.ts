@@ -9,7 +9,7 @@ import { getPeriod, getPeriodStart } from '../../src/modules/billing/periods.js'
 import { addMilliseconds, DAY_MS } from '../../src/utils/time.js';
 import type { SeededSeller } from './seedUsers.js';
 
-/** Closes every past month and pays its bills, except the latest of a seller with `hasOverdueBill`. */
+/** Closes and pays each past month's bills, except the latest of a seller with `hasOverdueBill`. */
 export async function seedBills(transaction: Transaction, sellers: SeededSeller[]): Promise<void> {
   const monthStart = getPeriodStart(getPeriod(transaction.clock.getNow()));
   const openBills = await calculateBills(transaction, lt(orders.deliveredAt, monthStart));

@@ -1,8 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, lt } from 'drizzle-orm';
+import { notifications } from '../../src/db/schema/notifications.js';
 import { users } from '../../src/db/schema/users.js';
 import { runInTransaction, type Transaction } from '../../src/db/transaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { runBillingCycle } from '../../src/modules/billing/runBillingCycle.js';
+import { addMilliseconds, DAY_MS } from '../../src/utils/time.js';
 import { APPROVED_SELLER, NEW_SELLER, OVERDUE_SELLER } from './data/sellers.js';
 import { SIMULATED_SELLERS } from './data/simulatedSellers.js';
 import { HISTORY_BUYER, REVIEWER, SIMULATED_BUYER, TEST_BUYER } from './data/users.js';
@@ -16,6 +18,8 @@ import {
   seedUser,
   type SeededSeller,
 } from './seedUsers.js';
+
+const MAX_UNREAD_AGE_MS = 7 * DAY_MS;
 
 /** Inserts a fictitious, model-written Bom Fim, Porto Alegre. A seeded database is left as it is. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
@@ -35,6 +39,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
     }
     await seedBuyersWithOrders(transaction, sellers);
     await seedBills(transaction, sellers);
+    await markOldNotificationsRead(transaction);
   });
   // Marks the unpaid bill overdue and blocks its seller.
   await runBillingCycle(dependencies);
@@ -53,4 +58,9 @@ async function seedBuyersWithOrders(
   ]);
   const testBuyerOrders = orders.filter((order) => order.buyer === testBuyer);
   await seedBuyerNotifications(transaction, testBuyerOrders);
+}
+
+async function markOldNotificationsRead({ db, clock }: Transaction): Promise<void> {
+  const cutoffTime = addMilliseconds(clock.getNow(), -MAX_UNREAD_AGE_MS);
+  await db.update(notifications).set({ read: true }).where(lt(notifications.createdAt, cutoffTime));
 }

@@ -4,10 +4,9 @@ import { notifications } from '../../src/db/schema/notifications.js';
 import { orders, type OrderRow } from '../../src/db/schema/orders.js';
 import { ratings } from '../../src/db/schema/ratings.js';
 import type { Transaction } from '../../src/db/transaction.js';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/utils/time.js';
+import { addMilliseconds, MINUTE_MS } from '../../src/utils/time.js';
 import type { PastOrder } from './pastOrders.js';
 
-const MAX_UNREAD_AGE_MS = 7 * DAY_MS;
 const NOTIFICATION_KIND_BY_STATUS = {
   delivered: 'order_delivered',
   cancelled: 'order_cancelled_by_seller',
@@ -31,7 +30,7 @@ export async function seedOrders(
 }
 
 export async function seedBuyerNotifications(
-  { db, clock }: Transaction,
+  { db }: Transaction,
   seededOrders: SeededOrder[],
 ): Promise<void> {
   await db.insert(notifications).values(
@@ -40,7 +39,6 @@ export async function seedBuyerNotifications(
       kind: NOTIFICATION_KIND_BY_STATUS[order.status],
       refId: order.id,
       params: { sellerName: order.seller.user.name, amountCents: order.subtotalCents },
-      read: addMilliseconds(order.endedAt, MAX_UNREAD_AGE_MS) < clock.getNow(),
       createdAt: order.endedAt,
     })),
   );

@@ -1,5 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
 import type { Order } from '../../src/modules/orders/schemas.js';
+import type { SellerProfile } from '../../src/modules/sellers/schemas.js';
 import type { Coordinates } from '../../src/utils/geo.js';
 import { readSamplePhoto } from '../photos.js';
 import type { SimulatedSellerSeed } from '../seed/data/simulatedSellers.js';
@@ -36,7 +37,7 @@ async function serveOrders(
   socket: Socket,
   seed: SimulatedSellerSeed,
 ): Promise<void> {
-  let returnRoute: Coordinates[] = [];
+  let returnRoute = [await fetchLastPosition(seller, seed.position)];
   while (!seller.signal.aborted) {
     const position = returnRoute.shift() ?? seed.position;
     const { online, activeOrderId, pendingOffers } = await sendPing(socket, position);
@@ -57,6 +58,14 @@ async function serveOrders(
       await seller.waitForTick();
     }
   }
+}
+
+async function fetchLastPosition(
+  seller: SimulatedUser,
+  defaultPosition: Coordinates,
+): Promise<Coordinates> {
+  const { lastLat, lastLng } = await seller.sendRequest<SellerProfile>('GET', '/sellers/me');
+  return { lat: lastLat ?? defaultPosition.lat, lng: lastLng ?? defaultPosition.lng };
 }
 
 /** Returns the seller's position when the order ended. */

@@ -5,7 +5,6 @@ import { DAY_MS } from '../../src/utils/time.js';
 import { createPendingOrder, deliverOrder, getOrder } from '../../test/factories/orders.js';
 import {
   getSellerRow,
-  getStock,
   listNearbySellers,
   updateSellerProfile,
 } from '../../test/factories/sellers.js';
@@ -34,14 +33,25 @@ async function goOnlineAndWaitForOffer(seller) {
   return offer;
 }
 
-it('delivers an order and restocks', async () => {
+it('delivers an order', async () => {
   const seller = await startSimulation();
   const buyer = await createBuyer();
 
   const order = await createPendingOrder({ seller, buyer });
 
   await expect.poll(() => getOrder(buyer, order)).toMatchObject({ status: 'delivered' });
-  await expect.poll(() => getStock(seller.item)).toBe(seller.item.stock);
+});
+
+it('restocks after a delivery', async () => {
+  const seller = await startSimulation();
+  const { stock, version } = seller.item;
+
+  await createPendingOrder({ seller });
+
+  // The sale and the restock each increment the version.
+  await expect
+    .poll(async () => (await listNearbySellers())[0].lowestGasItem)
+    .toMatchObject({ stock, version: version + 2 });
 });
 
 it('returns online after the server sets a seller offline', async () => {
