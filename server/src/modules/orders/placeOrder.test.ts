@@ -11,8 +11,9 @@ import {
 import { createOnlineSeller, updateSellerProfile } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { listNotificationKinds } from '../../../test/notifications.js';
-import { advanceClock } from '../../../test/testServer.js';
+import { advanceClock, clock, dependencies } from '../../../test/testServer.js';
 import { MINUTE_MS } from '../../utils/time.js';
+import { placeOrder as placeOrderWithoutHttp } from './placeOrder.js';
 
 let buyer;
 let seller;
@@ -50,6 +51,15 @@ describe('a new order', () => {
     const response = await placeOrder({ seller, buyer, addressId: otherBuyer.address.id });
 
     expect(response.body.code).toBe('NOT_FOUND');
+  });
+
+  it('is refused for a buyer who was suspended after the request was authenticated', async () => {
+    const suspendedBuyer = await createBuyer({ suspendedAt: clock.getNow() });
+    const request = { buyerId: suspendedBuyer.id, idempotencyKey: 'checkout-1', input: {} };
+
+    const placement = placeOrderWithoutHttp(dependencies, request);
+
+    await expect(placement).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
   });
 });
 
