@@ -24,6 +24,10 @@ it.each([
   ['PUBLIC_URL', 'api.example.com'],
   ['TRUSTED_PROXY_COUNT', '-1'],
   ['LOG_LEVEL', 'verbose'],
+  ['PIX_KEY', '123.456.789-00'],
+  ['PIX_MERCHANT_NAME', '🔥'],
+  ['PIX_WEBHOOK_SECRET', 'short'],
+  ['PIX_WEBHOOK_SECRET', 'contains/a/path/separator'],
   ['PIX_MERCHANT_CITY', 'Santa Vitoria do Palmar'],
   ['SMTP_URL', 'https://mail.example.com'],
 ])('names the invalid variable %s=%s', (name, value) => {

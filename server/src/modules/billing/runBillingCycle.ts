@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, notInArray, type SQL } from 'drizzle-orm';
 import { bills } from '../../db/schema/bills.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
 import type { Transaction } from '../../db/transaction.js';
@@ -17,15 +17,14 @@ export async function runBillingCycle(dependencies: Dependencies): Promise<void>
 }
 
 async function markBillsOverdue(dependencies: Dependencies): Promise<void> {
-  const cutoffDate = getOverdueCutoffDate(dependencies.clock.getNow());
-  const billFilter = and(eq(bills.status, 'closed'), lte(bills.dueDate, cutoffDate));
-  const sellers = await findBillOwners(dependencies, billFilter);
+  const billFilter = lte(bills.dueDate, getOverdueCutoffDate(dependencies.clock.getNow()));
+  const sellers = await findClosedBillOwners(dependencies, billFilter);
 
   await processSellersInBatches(dependencies, sellers, async (transaction, sellerIds) => {
     const overdueBills = await transaction.db
       .update(bills)
       .set({ status: 'overdue' })
-      .where(and(inArray(bills.sellerId, sellerIds), billFilter))
+      .where(and(buildClosedBillFilter(sellerIds), billFilter))
       .returning();
     const overdueSellerIds = overdueBills.map((bill) => bill.sellerId);
     await blockSellers(transaction, overdueSellerIds);
@@ -35,28 +34,33 @@ async function markBillsOverdue(dependencies: Dependencies): Promise<void> {
 
 async function sendDueReminders(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.getNow();
-  const billFilter = and(
-    eq(bills.status, 'closed'),
-    lte(bills.dueDate, getBusinessDate(now)),
-    isNull(bills.dueNotifiedAt),
-  );
-  const sellers = await findBillOwners(dependencies, billFilter);
+  const billFilter = and(lte(bills.dueDate, getBusinessDate(now)), isNull(bills.dueNotifiedAt));
+  const sellers = await findClosedBillOwners(dependencies, billFilter);
 
   await processSellersInBatches(dependencies, sellers, async (transaction, sellerIds) => {
     const dueBills = await transaction.db
       .update(bills)
       .set({ dueNotifiedAt: now })
-      .where(and(inArray(bills.sellerId, sellerIds), billFilter))
+      .where(and(buildClosedBillFilter(sellerIds), billFilter))
       .returning();
     await notifyBillOwners(transaction, 'bill_due', dueBills);
   });
 }
 
-function findBillOwners(
+function findClosedBillOwners(
   { db }: Dependencies,
   billFilter: SQL | undefined,
 ): Promise<{ id: string }[]> {
-  return db.selectDistinct({ id: bills.sellerId }).from(bills).where(billFilter);
+  return db
+    .selectDistinct({ id: bills.sellerId })
+    .from(bills)
+    .where(and(eq(bills.status, 'closed'), billFilter));
+}
+
+// Not `status = 'closed'`: with statistics from before the month closed, PostgreSQL would then scan
+// the whole bills_unpaid index for every batch.
+function buildClosedBillFilter(sellerIds: string[]): SQL | undefined {
+  return and(inArray(bills.sellerId, sellerIds), notInArray(bills.status, ['paid', 'overdue']));
 }
 
 async function blockSellers(transaction: Transaction, sellerIds: string[]): Promise<void> {
