@@ -18,7 +18,7 @@ export async function getSellerProfile(
 export async function lockSellerProfile(
   { db }: Transaction,
   sellerId: string,
-): Promise<SellerProfile> {
+): Promise<typeof sellerProfiles.$inferSelect> {
   return getOnlyRow(
     await db
       .select()
