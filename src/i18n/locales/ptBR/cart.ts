@@ -1,0 +1,3 @@
+import type { cart as english } from '../en/cart';
+
+export const cart: typeof english = {};

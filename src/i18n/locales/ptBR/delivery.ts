@@ -1,0 +1,3 @@
+import type { delivery as english } from '../en/delivery';
+
+export const delivery: typeof english = {};

@@ -1,0 +1,3 @@
+import type { reviewer as english } from '../en/reviewer';
+
+export const reviewer: typeof english = {};

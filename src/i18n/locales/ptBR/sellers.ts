@@ -1,0 +1,3 @@
+import type { sellers as english } from '../en/sellers';
+
+export const sellers: typeof english = {};
