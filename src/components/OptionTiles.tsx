@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface OptionTilesProps<Value> {
+  label: string;
+  options: { value: Value; label: string; icon: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A row of radio buttons. In a narrow tile the label wraps under its icon. */
+export function OptionTiles<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionTilesProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimaryContainer' : 'text';
+        const colorClasses = isSelected
+          ? 'border-primary bg-primaryContainer'
+          : 'border-border bg-surface';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className={`min-h-12 min-w-[28%] shrink grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-input border px-1 py-1.5 ${colorClasses}`}
+          >
+            <Icon name={option.icon} size={18} color={color} />
+            <Text variant="bodyStrong" color={color}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
