@@ -1,0 +1,47 @@
+import type { Session, User } from '../services/api/schema';
+import type { Services } from '../services/services';
+import { clearAccountStorage } from './accountStorage';
+import { resetAccountStores, restoreAccountStores } from './accountStores';
+import { restoreQueries } from './queryPersistence';
+import { useSessionStore } from './session';
+
+export async function startSession(
+  services: Services,
+  session: Session,
+  isRemembered: boolean,
+): Promise<void> {
+  const { tokenStorage } = services.platform;
+  if (isRemembered) await tokenStorage.writeValue(JSON.stringify(session));
+  else await tokenStorage.deleteValue();
+
+  useSessionStore.setState({ session, isRemembered });
+}
+
+/** Resumes a remembered session without the network. When a read fails, the token stays stored. */
+export async function restoreSession(services: Services): Promise<void> {
+  const storedValue = await services.platform.tokenStorage.readValue();
+  if (!storedValue) return;
+
+  const session: Session = JSON.parse(storedValue);
+  if (Date.parse(session.expiresAt) <= Date.now()) return endSession(services);
+
+  useSessionStore.setState({ session, isRemembered: true });
+  await Promise.all([restoreAccountStores(), restoreQueries(services.queryClient)]);
+}
+
+export async function updateSessionUser(services: Services, user: User): Promise<void> {
+  const { session, isRemembered } = useSessionStore.getState();
+  if (session?.user.id !== user.id) return;
+
+  const updatedSession = { ...session, user };
+  useSessionStore.setState({ session: updatedSession });
+  if (isRemembered) await services.platform.tokenStorage.writeValue(JSON.stringify(updatedSession));
+}
+
+/** Removes the account's token and data from memory and from the phone's storage. */
+export async function endSession(services: Services): Promise<void> {
+  useSessionStore.setState({ session: null, isRemembered: false });
+  services.queryClient.clear();
+  resetAccountStores();
+  await Promise.all([services.platform.tokenStorage.deleteValue(), clearAccountStorage()]);
+}
