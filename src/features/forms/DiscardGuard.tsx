@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+
+// The back button, Android's back and iOS's swipe dispatch these.
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** Asks before the user goes back from unsaved input. After a save, leave with `popTo` or `replace`. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
+    else navigation.dispatch(action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

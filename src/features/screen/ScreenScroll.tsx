@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { SCREEN_MARGIN } from '../../theme/metrics';
+import { ScreenFooter } from './ScreenFooter';
+import { useRefreshControl } from './useRefreshControl';
+
+// Room for the rest of the focused field and its error message.
+const SPACE_BELOW_CARET = 56;
+
+interface ScreenScrollProps {
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A screen's scrolling body. It keeps the focused field and the footer above the keyboard. */
+export function ScreenScroll({ footer, onRefresh, children }: ScreenScrollProps): ReactNode {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACE_BELOW_CARET}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View
+          className="grow gap-3 px-4 pt-1"
+          style={{ paddingBottom: footer ? SCREEN_MARGIN : bottomInset }}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {Boolean(footer) && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { CartScreen } from '../screens/cart/CartScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
+import { commonScreens } from './commonScreens';
+import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
+import { renderTabBar } from './TabBar';
+
+export function BuyerNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={BuyerTabs} />
+      {commonScreens}
+    </Stack.Navigator>
+  );
+}
+
+function BuyerTabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Orders" component={OrderHistoryScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

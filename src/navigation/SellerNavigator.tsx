@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { BillScreen } from '../screens/billing/BillScreen';
+import { CatalogScreen } from '../screens/catalog/CatalogScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
+import { commonScreens } from './commonScreens';
+import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
+import { renderTabBar } from './TabBar';
+
+export function SellerNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={SellerTabs} />
+      {commonScreens}
+    </Stack.Navigator>
+  );
+}
+
+function SellerTabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen name="Today" component={DashboardScreen} />
+      <Tab.Screen name="Orders" component={OrderHistoryScreen} />
+      <Tab.Screen name="Catalog" component={CatalogScreen} />
+      <Tab.Screen name="Bill" component={BillScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { Screen } from '../../features/screen/Screen';
+
+export function BillScreen(): ReactNode {
+  return <Screen action={<NotificationBell />}>{null}</Screen>;
+}
