@@ -1,0 +1,4 @@
+import { startApp } from '../src/startApp';
+import { createBrowserPlatform } from './browserPlatform';
+
+startApp(createBrowserPlatform());
