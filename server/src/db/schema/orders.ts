@@ -43,7 +43,10 @@ export const cancelReasonEnum = pgEnum('cancel_reason', [
   'other',
 ]);
 
-export type AddressSnapshot = Omit<typeof addresses.$inferSelect, 'sequence' | 'userId' | 'isDefault'>;
+export type AddressSnapshot = Omit<
+  typeof addresses.$inferSelect,
+  'sequence' | 'userId' | 'isDefault'
+>;
 /** What remains of the address after the buyer's account is purged. */
 type PurgedAddressSnapshot = Pick<AddressSnapshot, 'district' | 'city' | 'state'>;
 

@@ -1,0 +1,44 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+/** Saves the page in both themes under screenshots/, and checks each with axe-core. */
+export async function captureScreen(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    await page.screenshot({
+      path: `screenshots/${test.info().project.name}/${name}-${colorScheme}.png`,
+    });
+    expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+}
+
+/** Waits until every image has loaded and no element has moved between two polls. */
+async function waitForStableLayout(page: Page) {
+  await page.waitForFunction(
+    (state) => {
+      const previousLayout = state.layout;
+      state.layout = [...document.querySelectorAll('div')]
+        .map((element) => Math.round(element.getBoundingClientRect().top))
+        .join();
+      const images = [...document.images];
+      // A lazy image outside the viewport would never load.
+      images.forEach((image) => (image.loading = 'eager'));
+      return state.layout === previousLayout && images.every((image) => image.complete);
+    },
+    { layout: '' },
+    { polling: 150 },
+  );
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+}

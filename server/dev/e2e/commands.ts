@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+import type { Clock } from '../../src/adapters/clock.js';
+import type { Mailer, MailMessage } from '../../src/adapters/mailer.js';
+import { sellerProfiles } from '../../src/db/schema/sellers.js';
+import { sessions, type UserRow } from '../../src/db/schema/users.js';
+import { runInTransaction } from '../../src/db/transaction.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { jobs } from '../../src/jobs/jobs.js';
+import { createUser } from '../../src/modules/accounts/users.js';
+import { hashPassword } from '../../src/modules/auth/passwords.js';
+import type { Session } from '../../src/modules/auth/schemas.js';
+import { createSession } from '../../src/modules/auth/sessions.js';
+
+// Later than any time to which a test advances the clock.
+const SESSION_EXPIRY = new Date('2100-01-01');
+
+type NewAccount = Pick<UserRow, 'role' | 'email' | 'name' | 'phone' | 'locale'> & {
+  password: string;
+};
+
+let clockOffsetMs = 0;
+let sentMessages: MailMessage[] = [];
+
+export const clock: Clock = { getNow: () => new Date(Date.now() + clockOffsetMs) };
+
+export const mailer: Mailer = {
+  async sendMail(message) {
+    sentMessages.push(message);
+  },
+};
+
+export const commands = {
+  async resetServer({ pool }: Dependencies): Promise<void> {
+    clockOffsetMs = 0;
+    sentMessages = [];
+    await pool.query('truncate users, photos, rate_limits cascade');
+  },
+
+  /** Jobs run only here, so nothing expires unless a test advances the clock. */
+  async advanceClock(dependencies: Dependencies, durationMs: number): Promise<void> {
+    clockOffsetMs += durationMs;
+    for (const { runJob } of jobs) await runJob(dependencies);
+  },
+
+  async createAccount(
+    dependencies: Dependencies,
+    { password, ...profile }: NewAccount,
+  ): Promise<Session> {
+    const passwordHash = await hashPassword(password);
+    return runInTransaction(dependencies, async (transaction) => {
+      const user = await createUser(transaction, { ...profile, passwordHash });
+      const session = await createSession(transaction, user, true);
+      await transaction.db
+        .update(sessions)
+        .set({ expiresAt: SESSION_EXPIRY })
+        .where(eq(sessions.userId, user.id));
+      return { ...session, expiresAt: SESSION_EXPIRY };
+    });
+  },
+
+  async updateSellerProfile(
+    { db }: Dependencies,
+    profile: typeof sellerProfiles.$inferInsert,
+  ): Promise<void> {
+    await db.update(sellerProfiles).set(profile).where(eq(sellerProfiles.userId, profile.userId));
+  },
+
+  async listSentMail(): Promise<MailMessage[]> {
+    return sentMessages;
+  },
+};
