@@ -30,6 +30,7 @@ export type StackParamList = {
 
   // Buyer: addresses
   Addresses: undefined;
+  AddressSearch: undefined;
 
   // Orders
   OrderDetail: { orderId: string };
