@@ -3,6 +3,8 @@ import type { Database } from '../../../db/client.js';
 import type { StreetSource } from '../../../db/schema/geocoding.js';
 import { stageNames, stageRows, type AddressRow } from './staging.js';
 
+export type CitySummary = { name: string; state: string; streetCount: number; houseCount: number };
+
 /** Serialises writers of the address index until the transaction ends. Searches are not blocked. */
 export async function lockAddressIndex(transaction: Database): Promise<void> {
   await transaction.execute(sql`lock table cities in exclusive mode`);
@@ -13,7 +15,9 @@ export async function replaceStreets(
   transaction: Database,
   rows: AsyncIterable<AddressRow> | AddressRow[],
   source: StreetSource,
-): Promise<void> {
+): Promise<CitySummary[]> {
+  // Keeps a city's sorts and hash joins in memory.
+  await transaction.execute(sql`set local work_mem = '32MB'`);
   await stageRows(transaction, rows);
   await stageNames(transaction);
   await transaction.execute(sql`
@@ -23,6 +27,7 @@ export async function replaceStreets(
   await insertStreets(transaction);
   await insertSegments(transaction);
   await insertAddressPoints(transaction);
+  return summarizeCities(transaction);
 }
 
 async function insertStreets(transaction: Database): Promise<void> {
@@ -67,4 +72,14 @@ async function insertAddressPoints(transaction: Database): Promise<void> {
       where number is not null
       group by segment.id, number
     ) buildings`);
+}
+
+async function summarizeCities(transaction: Database): Promise<CitySummary[]> {
+  const { rows } = await transaction.execute<CitySummary>(sql`
+    select name, state, count(*)::integer as "streetCount", sum(house_count)::integer as "houseCount"
+    from cities join streets on city_id = cities.id
+    where cities.id in (select city_id from staged_names)
+    group by cities.id
+    order by name`);
+  return rows;
 }

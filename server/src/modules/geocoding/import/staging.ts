@@ -4,7 +4,7 @@ import type { Database } from '../../../db/client.js';
 import type { Coordinates } from '../../../utils/geo.js';
 import { buildTsvector } from '../text/lexemes.js';
 import { buildSearchKey, extractTerms } from '../text/terms.js';
-import { buildTypoKeys } from '../text/typoKeys.js';
+import { buildTypoKeys } from '../text/typos.js';
 
 const BATCH_SIZE = 2000;
 

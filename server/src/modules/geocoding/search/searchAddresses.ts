@@ -1,42 +1,79 @@
-import { eq, sql } from 'drizzle-orm';
-import { cities, streets, streetSegments } from '../../../db/schema/geocoding.js';
-import type { ServiceContext } from '../../../dependencies.js';
-import { calculateDistanceKm, roundDistanceKm } from '../../../utils/geo.js';
+import type { Dependencies } from '../../../dependencies.js';
+import { calculateDistanceKm, roundDistanceKm, type Coordinates } from '../../../utils/geo.js';
+import { searchCities } from '../cities.js';
 import { LAUNCH_CITY } from '../launchCity.js';
 import type { GeocodingResult, SearchQuery } from '../schemas.js';
-import { extractTerms, getNameTerms } from '../text/terms.js';
+import { findCandidates } from './candidates.js';
+import { findCorrections } from './corrections.js';
+import { locateMatches, type LocatedMatch } from './locateMatches.js';
+import { parseQuery, type Interpretation } from './parseQuery.js';
+import { compareByCost, rankCandidates, type Match } from './rankCandidates.js';
+import { findScope } from './scope.js';
+import { buildRelaxedTsqueries, buildStrictTsqueries } from './tsqueries.js';
 
 const MAX_RESULT_COUNT = 8;
-const TRAILING_NUMBER = /\d+$/;
+const MAX_CITY_RESULT_COUNT = 2;
+// A match this much worse than the best one is noise.
+const MAX_COST_ABOVE_BEST = 1.2;
+// Keeps the districts of one long avenue from filling the list.
+const REPEATED_STREET_COST = 0.3;
 
 export async function searchAddresses(
-  { db }: ServiceContext,
+  dependencies: Dependencies,
   { query, lat, lng }: SearchQuery,
 ): Promise<GeocodingResult[]> {
-  const position = lat === undefined || lng === undefined ? null : { lat, lng };
-  const origin = position ?? LAUNCH_CITY;
-  const terms = getNameTerms(extractTerms(query.replace(TRAILING_NUMBER, '')));
-  const rows = await db
-    .select({ city: cities, segment: streetSegments })
-    .from(streets)
-    .innerJoin(streetSegments, eq(streetSegments.streetId, streets.id))
-    .innerJoin(cities, eq(cities.id, streets.cityId))
-    .where(
-      sql`${streets.lexemes} @@ ${terms.map(({ value }) => `${value}:*`).join(' & ')}::tsquery`,
-    )
-    .orderBy(sql`point(${streets.lng}, ${streets.lat}) <-> point(${origin.lng}, ${origin.lat})`)
-    .limit(MAX_RESULT_COUNT);
+  const interpretations = parseQuery(query);
+  if (interpretations.length === 0) return [];
 
-  return rows.map(({ city, segment }) => ({
-    ...segment,
-    street: segment.name,
-    number: query.match(TRAILING_NUMBER)?.[0] ?? null,
-    city: city.name,
-    state: city.state,
-    precision: city.streetSource === 'starter' ? 'district' : 'street',
-    distanceKm: position && roundDistanceKm(calculateDistanceKm(position, segment)),
-    matchedWords: extractTerms(segment.name)
-      .filter(({ value }) => terms.some((term) => value.startsWith(term.value)))
-      .map((term) => term.word),
-  }));
+  const position = lat === undefined || lng === undefined ? null : { lat, lng };
+  const matches = await findMatches(dependencies, interpretations, position ?? LAUNCH_CITY);
+  const maxCost = (matches[0]?.cost ?? 0) + MAX_COST_ABOVE_BEST;
+  const closeMatches = matches.filter(({ cost }) => cost <= maxCost);
+  const streets = sortMatches(await locateMatches(dependencies.pool, closeMatches));
+
+  const canBeCity = !matches[0]?.isConfident && interpretations.every(hasOnlyNames);
+  const cities = canBeCity ? await searchCities(dependencies, query) : [];
+  return [...cities.slice(0, MAX_CITY_RESULT_COUNT), ...streets]
+    .slice(0, MAX_RESULT_COUNT)
+    .map((result) => ({
+      ...result,
+      distanceKm: position && roundDistanceKm(calculateDistanceKm(position, result)),
+    }));
+}
+
+/** Runs the slower, relaxed pass only when the strict pass leaves part of the query unmatched. */
+async function findMatches(
+  { pool, db }: Dependencies,
+  interpretations: Interpretation[],
+  origin: Coordinates,
+): Promise<Match[]> {
+  const scope = await findScope(pool, interpretations, origin);
+  const candidates = await findCandidates(
+    pool,
+    buildStrictTsqueries(interpretations, scope),
+    scope,
+  );
+  const matches = rankCandidates(candidates, interpretations, scope);
+  if (matches[0]?.isConfident) return matches;
+
+  const corrections = await findCorrections(db, interpretations);
+  const tsqueries = buildRelaxedTsqueries(interpretations, scope, corrections);
+  const moreCandidates = await findCandidates(pool, tsqueries, scope);
+  return rankCandidates([...candidates, ...moreCandidates], interpretations, scope, corrections);
+}
+
+function sortMatches(matches: LocatedMatch[]): LocatedMatch[] {
+  const countsByStreetId = new Map<number, number>();
+  return matches
+    .toSorted(compareByCost)
+    .map((match) => {
+      const repeatCount = countsByStreetId.get(match.streetId) ?? 0;
+      countsByStreetId.set(match.streetId, repeatCount + 1);
+      return { ...match, cost: match.cost + repeatCount * REPEATED_STREET_COST };
+    })
+    .sort(compareByCost);
+}
+
+function hasOnlyNames({ streetTerms, number }: Interpretation): boolean {
+  return number === null && streetTerms.every((term) => term.role !== 'type');
 }

@@ -1,16 +1,17 @@
-// A street's tsvector holds three kinds of lexeme: each term, its whole name and its city.
+// A street's tsvector holds one lexeme for its whole name and one for each term.
 // All are built from [a-z0-9_], so they need no quoting in a tsvector or a tsquery.
 import { getNameTerms, type Term } from './terms.js';
 
-export function buildNameLexeme(nameTerms: Term[]): string {
-  return `_name_${nameTerms.map((term) => term.value).join('_')}`;
+export function buildNameLexeme(terms: Term[]): string {
+  return ['name', ...getNameTerms(terms).map((term) => term.value)].join('_');
 }
 
-export function buildCityLexeme(cityId: number): string {
-  return `_city_${cityId}`;
+/** The city's id keeps each posting list short, however many cities are imported. */
+export function buildTermLexeme(cityId: number, value: string): string {
+  return `${cityId}_${value}`;
 }
 
 export function buildTsvector(terms: Term[], cityId: number): string {
-  const termLexemes = terms.map((term) => term.value);
-  return [...termLexemes, buildNameLexeme(getNameTerms(terms)), buildCityLexeme(cityId)].join(' ');
+  const termLexemes = terms.map((term) => buildTermLexeme(cityId, term.value));
+  return [buildNameLexeme(terms), ...termLexemes].join(' ');
 }

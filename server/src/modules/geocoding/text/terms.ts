@@ -22,28 +22,32 @@ const FULL_FORM_BY_SPELLING = new Map(
   ),
 );
 
+// A search normalises every word of its candidates, and the same few words recur.
+const MAX_CACHED_WORD_COUNT = 20_000;
+const termsByWord = new Map<string, Term[]>();
+
 /** The one normaliser of imported names and of queries. */
 export function extractTerms(text: string): Term[] {
-  const words = text.match(WORD) ?? [];
-  return words.flatMap((word, wordIndex) => {
-    const spelling = getSpelling(word);
-    return expandSpelling(spelling, wordIndex)
-      .map((fullForm) => ({
-        word,
-        spelling,
-        value: foldSpelling(fullForm),
-        role: getRole(fullForm),
-      }))
-      .filter((term) => term.value !== '');
+  const terms = (text.match(WORD) ?? []).flatMap(getWordTerms);
+
+  // A type or title after the name has begun is part of it: "Rua João Marques".
+  const nameIndex = terms.findIndex((term) => term.role === 'name');
+  return terms.map((term, index) => {
+    const isInName = nameIndex !== -1 && index > nameIndex;
+    return isInName && ['type', 'title'].includes(term.role) ? { ...term, role: 'name' } : term;
   });
 }
 
-/** Equal for every spelling of one name. A final connective is a name, as in "Rua E". */
+/** Equal for every spelling of one name. */
 export function buildSearchKey(terms: Term[]): string {
-  return terms
-    .filter((term) => term.role !== 'connective' || term === terms.at(-1))
+  return removeConnectives(terms)
     .map((term) => term.value)
     .join(' ');
+}
+
+/** Keeps a final connective, which is a name ("Rua E") or a half-typed word ("rua do"). */
+export function removeConnectives<Item extends Term>(terms: Item[]): Item[] {
+  return terms.filter((term, index) => term.role !== 'connective' || index === terms.length - 1);
 }
 
 /** The terms that identify a street: its name without type, titles and connectives. */
@@ -54,8 +58,8 @@ export function getNameTerms<Item extends Term>(terms: Item[]): Item[] {
 
 /** Merges old and current orthography: Telles and Teles, Ruy and Rui, Octávio and Otávio. */
 export function foldSpelling(spelling: string): string {
-  // A single letter names a street ("Rua K"), and digits have no variants.
-  if (!/^[a-z]{2,}$/.test(spelling)) return spelling;
+  // Letters and digits that name a street ("Rua K", "Rua HH") have no variants.
+  if (spelling.length === 1 || !/[aeiouy]/.test(spelling)) return spelling;
   return spelling
     .replaceAll('ph', 'f')
     .replaceAll(/(?<![cln])h|[cp](?=t)/g, '')
@@ -64,6 +68,27 @@ export function foldSpelling(spelling: string): string {
     .replaceAll('k', 'c')
     .replaceAll('z', 's')
     .replaceAll(/(.)\1+/g, '$1');
+}
+
+function getWordTerms(word: string, wordIndex: number): Term[] {
+  // Elsewhere these letters are a name or an initial: "Rua R", "Rua I".
+  if (wordIndex === 0 && /^r$/i.test(word)) return buildTerms(word, ['rua']);
+  if (wordIndex > 1 && /^i$/i.test(word)) return buildTerms(word, ['um']);
+
+  if (termsByWord.size >= MAX_CACHED_WORD_COUNT) termsByWord.clear();
+  const terms = termsByWord.get(word) ?? buildTerms(word, expandSpelling(getSpelling(word)));
+  termsByWord.set(word, terms);
+  return terms;
+}
+
+function buildTerms(word: string, fullForms: string[]): Term[] {
+  const spelling = getSpelling(word);
+  return fullForms.map((fullForm) => ({
+    word,
+    spelling,
+    value: foldSpelling(fullForm),
+    role: getRole(fullForm),
+  }));
 }
 
 function getSpelling(word: string): string {
@@ -76,11 +101,7 @@ function getSpelling(word: string): string {
 }
 
 // Digits become words, not the reverse, so that a half-typed "vinte e qua" is a prefix of "24".
-function expandSpelling(spelling: string, wordIndex: number): string[] {
-  // Elsewhere these letters are a name or an initial: "Rua R", "Rua I".
-  if (spelling === 'r' && wordIndex === 0) return ['rua'];
-  if (spelling === 'i' && wordIndex > 1) return ['um'];
-
+function expandSpelling(spelling: string): string[] {
   const words = SPELLABLE_NUMBER.test(spelling)
     ? removeAccents(convertNumberToWords(Number(spelling))).split(/\W+/)
     : [spelling];

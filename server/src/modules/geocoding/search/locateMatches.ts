@@ -1,0 +1,84 @@
+import type pg from 'pg';
+import { calculateDistanceKm, type Coordinates } from '../../../utils/geo.js';
+import type { GeocodingResult } from '../schemas.js';
+import type { Match } from './rankCandidates.js';
+
+// Brazilian house numbers count metres along the street, so the segments that come this close to
+// one number are either within SAME_LOCATION_KM of each other or separate streets of one name.
+const MAX_NUMBER_GAP = 300;
+const SAME_LOCATION_KM = 0.6;
+const KNOWN_NUMBER_BONUS = 0.15;
+
+// Parameters: $1 segment ids, $2 the typed number of each.
+const NEAREST_HOUSES_SQL = `
+  select typed.segment_id as "segmentId", house.*
+  from unnest((select $1::integer[]), (select $2::integer[])) typed (segment_id, number), lateral (
+    select abs(number - typed.number) as "numberGap", lat, lng
+    from address_points
+    where segment_id = typed.segment_id
+    order by "numberGap", number
+    limit 1
+  ) house`;
+
+interface NearestHouse extends Coordinates {
+  segmentId: number;
+  /** The difference between the typed number and the nearest known one. */
+  numberGap: number;
+}
+
+export type LocatedMatch = Match & Pick<GeocodingResult, 'precision'>;
+
+/** Moves each match to its house number, and drops the segments of a street that do not hold it. */
+export async function locateMatches(pool: pg.Pool, matches: Match[]): Promise<LocatedMatch[]> {
+  const houses = await findNearestHouses(pool, matches);
+  const houseMatches = removeRedundantSegments(
+    matches.flatMap((match) => {
+      const house = houses.find(({ segmentId }) => segmentId === match.segmentId);
+      return house ? [{ ...match, ...house }] : [];
+    }),
+  );
+  const streetMatches = matches.filter(
+    (match) => !houseMatches.some(({ streetId }) => streetId === match.streetId),
+  );
+
+  return [
+    ...houseMatches.map((match): LocatedMatch =>
+      match.numberGap === 0
+        ? { ...match, precision: 'house', cost: match.cost - KNOWN_NUMBER_BONUS }
+        : { ...match, precision: 'street' },
+    ),
+    ...streetMatches.map((match): LocatedMatch => ({
+      ...match,
+      precision: match.isStarter ? 'district' : 'street',
+    })),
+  ];
+}
+
+async function findNearestHouses(pool: pg.Pool, matches: Match[]): Promise<NearestHouse[]> {
+  const lookups = matches
+    .filter(({ houseCount }) => houseCount > 0)
+    .map(({ segmentId, number }) => ({ segmentId, number: Number.parseInt(number ?? '', 10) }))
+    .filter(({ number }) => !Number.isNaN(number));
+  if (lookups.length === 0) return [];
+
+  const { rows } = await pool.query<NearestHouse>({
+    name: 'nearest_houses',
+    text: NEAREST_HOUSES_SQL,
+    values: [lookups.map(({ segmentId }) => segmentId), lookups.map(({ number }) => number)],
+  });
+  return rows;
+}
+
+function removeRedundantSegments(matches: (Match & NearestHouse)[]): (Match & NearestHouse)[] {
+  const sortedMatches = matches.toSorted((a, b) => a.numberGap - b.numberGap);
+  return sortedMatches.filter((match, index) =>
+    sortedMatches
+      .slice(0, index)
+      .filter((closer) => closer.streetId === match.streetId)
+      .every(
+        (closer) =>
+          match.numberGap <= MAX_NUMBER_GAP &&
+          calculateDistanceKm(closer, match) > SAME_LOCATION_KM,
+      ),
+  );
+}

@@ -1,0 +1,236 @@
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import {
+  databaseUrl,
+  importRows,
+  requestGeocoding,
+  searchAddresses,
+} from '../../../../test/factories/addressIndex.js';
+import { createBuyerWithoutAddress } from '../../../../test/factories/users.js';
+import { loadBundledIndex } from '../loadBundledIndex.js';
+
+const LIMA_E_SILVA = 'Rua General Lima e Silva';
+
+beforeAll(async () => {
+  await loadBundledIndex(databaseUrl);
+  await importRows(
+    `${LIMA_E_SILVA},100,Centro Histórico,Porto Alegre,RS,-30.035,-51.225`,
+    `${LIMA_E_SILVA},740,Cidade Baixa,Porto Alegre,RS,-30.039,-51.221`,
+    `${LIMA_E_SILVA},1200,Cidade Baixa,Porto Alegre,RS,-30.042,-51.218`,
+    'Rua General Neto,,Floresta,Porto Alegre,RS,-30.024,-51.209',
+    'Rua General João Telles,,Bom Fim,Porto Alegre,RS,-30.032,-51.212',
+    'Rua Lima,,Partenon,Porto Alegre,RS,-30.07,-51.17',
+    'Rua 24 de Outubro,,Moinhos de Vento,Porto Alegre,RS,-30.026,-51.2',
+    'Rua Sete de Setembro,,Centro Histórico,Porto Alegre,RS,-30.029,-51.231',
+    'Rua 20,,Bom Jesus,Porto Alegre,RS,-30.045,-51.155',
+    'Rua Dom Pedro II,,São João,Porto Alegre,RS,-30.015,-51.185',
+    'Avenida Assis Brasil,,Sarandi,Porto Alegre,RS,-29.994,-51.13',
+    'Avenida da Azenha,,Azenha,Porto Alegre,RS,-30.05,-51.213',
+    'Travessa Doutor Alberto Reis,,Santana,Porto Alegre,RS,-30.046,-51.208',
+    'Rua Santa Rita,,Floresta,Porto Alegre,RS,-30.02,-51.207',
+    'Praça Santa Rita,,Ipanema,Porto Alegre,RS,-30.14,-51.22',
+    'Rua C,45,Bom Jesus,Porto Alegre,RS,-30.044,-51.154',
+    'Rua C,45,Restinga,Porto Alegre,RS,-30.15,-51.14',
+    'Acesso B,3,Restinga,Porto Alegre,RS,-30.151,-51.141',
+    'Acesso B3,,Restinga,Porto Alegre,RS,-30.152,-51.142',
+    'Rua Santa Rita,,São José,Recife,PE,-8.07,-34.88',
+    'Rua dos Bancários,,Santa Cruz,Rio de Janeiro,RJ,-22.92,-43.72',
+  );
+});
+
+describe('street names', () => {
+  it.each([
+    ['case and accents', 'RUA GENERAL JOAO TELLES', 'Rua General João Telles'],
+    ['abbreviations', 'TRAV. DR ALBERTO REIS', 'Travessa Doutor Alberto Reis'],
+    ['the street type', 'pça sta rita', 'Praça Santa Rita'],
+    ['a wrong street type', 'rua assis brasil', 'Avenida Assis Brasil'],
+    ['a missing title', 'rua lima e silva', LIMA_E_SILVA],
+    ['an extra title', 'av dr assis brasil', 'Avenida Assis Brasil'],
+    ['a missing connective', 'av azenha', 'Avenida da Azenha'],
+    ['another orthography', 'rua joão teles', 'Rua General João Telles'],
+    ['a missing letter', 'av aznha', 'Avenida da Azenha'],
+    ['an extra letter', 'av azernha', 'Avenida da Azenha'],
+    ['a wrong first letter', 'av ozenha', 'Avenida da Azenha'],
+    ['transposed letters', 'av aeznha', 'Avenida da Azenha'],
+    ['words for digits', 'vinte e quatro de outubro', 'Rua 24 de Outubro'],
+    ['digits for words', 'r 7 de setembro', 'Rua Sete de Setembro'],
+    ['an ordinal for a Roman numeral', 'd pedro segundo', 'Rua Dom Pedro II'],
+    ['a half-typed word', 'av ass', 'Avenida Assis Brasil'],
+    ['a half-typed number', 'rua vinte e qua', 'Rua 24 de Outubro'],
+    ['two typed letters', 'rua jo', 'Rua General João Telles'],
+    ['a half-typed name before a number', 'r gen lima 740', LIMA_E_SILVA],
+    ['a whole name that starts a longer one', 'rua lima', 'Rua Lima'],
+  ])('understands %s: %j', async (_rule, query, expectedStreet) => {
+    const [result] = await searchAddresses(query);
+
+    expect(result.street).toBe(expectedStreet);
+  });
+
+  it('lists the nearest streets of a type typed alone', async () => {
+    const results = await searchAddresses('av');
+
+    expect(results.map(({ street }) => street)).toEqual([
+      'Avenida da Azenha',
+      'Avenida Assis Brasil',
+    ]);
+  });
+
+  it('reports the matched words as the street spells them', async () => {
+    const [result] = await searchAddresses('r gen joao');
+
+    expect(result.matchedWords).toEqual(['General', 'João']);
+  });
+});
+
+describe('house numbers', () => {
+  it.each([
+    'lima e silva 1200',
+    'Rua Lima e Silva, 1.200',
+    'Rua Lima e Silva nº 1200',
+    'rua lima e silva n1200',
+    '1200 Rua Lima e Silva',
+    'rua lima e silva 1200/302',
+    'rua lima e silva, apto 302, 1200',
+    'rua lima e silva 1200 ap. 302 bloco B CEP 90050-100',
+    'Porto Alegre, Rua Lima e Silva, 1200',
+    'R. Gen. Lima e Silva, 1200 - Cidade Baixa, Porto Alegre - RS, 90050-100, Brasil',
+  ])('finds the door of %j', async (query) => {
+    const [result] = await searchAddresses(query);
+
+    expect(result).toMatchObject({
+      number: '1200',
+      precision: 'house',
+      lat: -30.042,
+      lng: -51.218,
+    });
+  });
+
+  it('locates an unknown number at the nearest known one', async () => {
+    const [result] = await searchAddresses('lima e silva 150');
+
+    expect(result).toMatchObject({ number: '150', precision: 'street', lat: -30.035 });
+  });
+
+  it('lists only the district that holds the number', async () => {
+    const results = await searchAddresses('rua general lima e silva 740');
+
+    expect(results).toMatchObject([{ district: 'Cidade Baixa' }]);
+  });
+
+  it('lists each separate street of one name that has the number', async () => {
+    const results = await searchAddresses('rua c 45');
+
+    expect(results.map(({ district }) => district)).toEqual(['Bom Jesus', 'Restinga']);
+  });
+
+  it.each([
+    ['rua 20', 'Rua 20', null],
+    ['rua 20 15', 'Rua 20', '15'],
+    ['acesso b3 49', 'Acesso B3', '49'],
+    ['rua lima apto 302', 'Rua Lima', null],
+    ['rua lima s/nº', 'Rua Lima', 's/n'],
+    ['rua lima 74A', 'Rua Lima', '74A'],
+  ])('splits %j into %s and %s', async (query, street, number) => {
+    const [result] = await searchAddresses(query);
+
+    expect(result).toMatchObject({ street, number });
+  });
+});
+
+describe('locality', () => {
+  it('prefers the nearer of two streets of one name', async () => {
+    const [result] = await searchAddresses('rua santa rita', { lat: -8.06, lng: -34.88 });
+
+    expect(result).toMatchObject({ city: 'Recife', distanceKm: 1.1 });
+  });
+
+  it('prefers the launch city without a position', async () => {
+    const [result] = await searchAddresses('rua santa rita', {});
+
+    expect(result).toMatchObject({ city: 'Porto Alegre', distanceKm: null });
+  });
+
+  it.each(['rua c restinga', 'Rua C, 45, Restinga'])(
+    'prefers the district in %j',
+    async (query) => {
+      const [result] = await searchAddresses(query);
+
+      expect(result.district).toBe('Restinga');
+    },
+  );
+
+  it.each(['rua santa rita recife', 'R Sta Rita 9, Recife - PE'])(
+    'prefers the city in %j',
+    async (query) => {
+      const [result] = await searchAddresses(query);
+
+      expect(result.city).toBe('Recife');
+    },
+  );
+
+  it('corrects a typo far from the centre of a wide city', async () => {
+    const [result] = await searchAddresses('rua dos bamcarios', { lat: -22.92, lng: -43.73 });
+
+    expect(result.street).toBe('Rua dos Bancários');
+  });
+
+  it('returns a city for its name', async () => {
+    const [result] = await searchAddresses('canoas');
+
+    expect(result).toMatchObject({ street: null, city: 'Canoas', precision: 'city' });
+  });
+});
+
+describe('unusual input', () => {
+  it.each(['%', '_', `'"`, '\\', '🔥', ':* & !(', 'rua inexistente'])(
+    'finds nothing for %j',
+    async (query) => {
+      expect(await searchAddresses(query)).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['a NUL character', { query: 'rua\0' }],
+    ['an empty query', { query: ' ' }],
+    ['over 200 characters', { query: 'a'.repeat(201) }],
+    ['lat without lng', { query: 'rua', lat: -30 }],
+  ])('answers 400 to %s', async (_rule, query) => {
+    expect((await requestGeocoding('search', query)).status).toBe(400);
+  });
+
+  it.each(['search', 'cities'])('answers any text at /geocoding/%s', async (routeName) => {
+    const { client } = await createBuyerWithoutAddress();
+    const fragment = fc.oneof(
+      fc.constantFrom(
+        'rua ',
+        'lima',
+        ' de ',
+        ' ',
+        ',',
+        'nº',
+        '0',
+        '7',
+        '99999999999',
+        'ß',
+        'ª',
+        "'",
+      ),
+      fc.string({ unit: 'grapheme', maxLength: 2 }),
+      fc.string({ maxLength: 3 }),
+    );
+    const queries = fc
+      .array(fragment)
+      .map((fragments) => fragments.join(''))
+      .filter((text) => text.trim() !== '');
+
+    await fc.assert(
+      fc.asyncProperty(queries, fc.constantFrom(-30, 90), async (query, lat) => {
+        const response = await client
+          .get(`/geocoding/${routeName}`)
+          .query({ query, lat, lng: -51 });
+        expect(response.status).toBe(200);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
