@@ -1,1 +1,78 @@
-export const delivery = {};
+export const delivery = {
+  title: 'Delivery',
+  pickUp: 'Picked up / On the way',
+  pickedUp: "The customer knows you're on the way",
+  deliver: 'Delivered',
+  backToToday: 'Back to Today',
+  collect: { pix: 'Collect by PIX', cash: 'Collect in cash', card: 'Collect by card' },
+  changeFor: 'Change for {{amount}}',
+  emptyContainers_one: 'Take back 1 empty container',
+  emptyContainers_other: 'Take back {{count}} empty containers',
+  route: {
+    action: 'Route',
+    title: 'Open the route',
+    target: 'Navigate to',
+    pin: 'Map pin',
+    address: 'Typed address',
+  },
+  backgroundLocation: {
+    title: 'Stay on the map',
+    message:
+      'Botijá shares your location with the customer during a delivery, even with the screen off or another app open. For that, allow location all the time.',
+  },
+  locationOff: {
+    title: 'Location is off',
+    message: "The customer can't follow you on the map.",
+    allow: 'Allow location',
+  },
+  problem: {
+    action: 'Problem?',
+    title: 'Try calling first',
+    message: 'A quick call solves most problems: a wrong number, a broken doorbell, a delay.',
+    call: 'Call {{name}}',
+    cancel: "I can't deliver this",
+  },
+  cancel: {
+    title: 'Cancel delivery',
+    question: 'What happened?',
+    consequence: 'The customer sees the reason, and the items go back to your stock.',
+    note: 'Tell the customer what happened',
+    confirm: 'Cancel this delivery',
+  },
+  cancelReasons: {
+    buyer_request: 'The customer asked to cancel',
+    declined: 'You declined',
+    seller_unavailable: 'You were unavailable',
+    seller_unresponsive: 'The customer cancelled after a long wait',
+    buyer_absent: 'Nobody at the address',
+    address_not_found: 'Address not found',
+    no_empty_container: 'No empty container to collect',
+    payment_failed: "The payment didn't go through",
+    out_of_stock: 'Out of stock',
+    vehicle_problem: 'Vehicle problem',
+    other: 'Another reason',
+  },
+  proof: {
+    title: 'Proof of delivery',
+    permission:
+      'A photo of the order at the door proves that you delivered it. Only you and the customer see it.',
+    required: 'A photo is needed to finish',
+    hint: 'Show the order at the door, with nobody in the picture.',
+    paymentReceived: {
+      pix: 'I received {{amount}} by PIX',
+      cash: 'I received {{amount}} in cash',
+      card: 'I received {{amount}} by card',
+    },
+    confirm: 'Confirm delivery',
+  },
+  upload: {
+    sending: { title: 'Sending the photo', message: 'This takes only a moment.' },
+    waiting: {
+      title: 'Photo saved on your phone',
+      message: "We'll send it as soon as there is a connection. New orders resume after that.",
+    },
+    sendNow: 'Send now',
+  },
+  completed: { title: 'Delivery complete', message: '{{amount}} added to your sales.' },
+  cancelled: { title: 'Delivery cancelled', message: 'The items are back in your stock.' },
+};

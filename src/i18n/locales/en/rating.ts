@@ -1,1 +1,17 @@
-export const rating = {};
+export const rating = {
+  title: 'How was {{name}}?',
+  deliveryDuration: 'Delivered in {{minutes}} min',
+  skip: 'Skip',
+  yourRating: 'Your rating',
+  stars_one: '1 star',
+  stars_other: '{{count}} stars',
+  prompt: 'Tap a star to rate',
+  verdicts: { 1: 'Very poor', 2: 'Poor', 3: 'Okay', 4: 'Very good', 5: 'Excellent' },
+  comment: 'Comment (optional)',
+  commentPlaceholder: 'What should your neighbours know?',
+  commentIsPublic: 'Comments are public, without your name.',
+  send: 'Send rating',
+  sent: 'Thanks for your rating!',
+  alreadyRated: 'Already rated',
+  unavailable: "This order can't be rated",
+};
