@@ -27,7 +27,7 @@ export function ScreenList<Item>({
   ...props
 }: ScreenListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, props.progressViewOffset);
 
   function handleEndReached(): void {
     if (paginatedQuery?.hasNextPage) void paginatedQuery.fetchNextPage({ cancelRefetch: false });

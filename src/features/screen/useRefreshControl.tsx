@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 /** Pull to refresh. Its spinner shows only for the user's pull, never for a background refetch. */
 export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
+  progressViewOffset?: number,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isConnected = useIsConnected();
@@ -19,6 +20,7 @@ export function useRefreshControl(
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
+      progressViewOffset={progressViewOffset}
       onRefresh={() => {
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
