@@ -62,6 +62,10 @@ module.exports = defineConfig([
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|jpg|wav)$', '^./phonePlatform$'] },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-empty': 'error',

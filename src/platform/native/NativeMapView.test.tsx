@@ -1,0 +1,82 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Platform } from 'react-native';
+import { animateMarkerToCoordinate, animateToRegion } from '../../../test/fakeMaps';
+import { NativeMapView } from './NativeMapView';
+
+jest.mock('react-native-maps', () => jest.requireActual('../../../test/fakeMaps'));
+
+const REGION = { lat: -30, lng: -51, latDelta: 0.01, lngDelta: 0.01 };
+
+function buildMap({ scooterLat = -30, ...props } = {}) {
+  const position = { lat: scooterLat, lng: -51 };
+  const scooter = {
+    id: 'scooter',
+    image: 'scooterLeft',
+    label: 'Driver',
+    position,
+    glideDurationMs: 4500,
+  };
+  return <NativeMapView label="Map" initialRegion={REGION} markers={[scooter]} {...props} />;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it('draws a marker through `image` on Android and as a child view on iOS', () => {
+  render(buildMap());
+
+  expect({
+    hasImageProp: screen.getByLabelText('Driver').props.image !== undefined,
+    hasChildView: screen.queryByTestId('markerImage') !== null,
+  }).toEqual({ hasImageProp: Platform.OS === 'android', hasChildView: Platform.OS === 'ios' });
+});
+
+it('does not animate a marker to its first position', () => {
+  render(buildMap());
+
+  screen.rerender(buildMap());
+
+  expect(animateMarkerToCoordinate).not.toHaveBeenCalled();
+});
+
+it('animates a marker to its second position in whole seconds', () => {
+  render(buildMap({ scooterLat: -30 }));
+
+  screen.rerender(buildMap({ scooterLat: -30.001 }));
+
+  expect(animateMarkerToCoordinate.mock.calls).toEqual([
+    [{ latitude: -30.001, longitude: -51 }, 5000],
+  ]);
+});
+
+it.each(['panDrag', 'touchMove', 'doublePress'])('reports %s as a gesture', (eventName) => {
+  const onUserGesture = jest.fn();
+  render(buildMap({ onUserGesture }));
+
+  fireEvent(screen.getByLabelText('Map'), eventName);
+
+  expect(onUserGesture).toHaveBeenCalled();
+});
+
+it('delays a camera move until the map is ready', () => {
+  const mapRef = createRef();
+  render(buildMap({ ref: mapRef }));
+  act(() => mapRef.current.moveCamera(REGION));
+  animateToRegion.mockClear();
+
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+it('reports the centre when the camera stops', () => {
+  const onCameraIdle = jest.fn();
+  render(buildMap({ onCameraIdle }));
+
+  fireEvent(screen.getByLabelText('Map'), 'regionChangeComplete', {
+    latitude: -30.5,
+    longitude: -51.5,
+  });
+
+  expect(onCameraIdle).toHaveBeenCalledWith({ lat: -30.5, lng: -51.5 });
+});

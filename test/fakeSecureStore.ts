@@ -1,0 +1,7 @@
+// Replaces expo-secure-store.
+const keychain = new Map();
+
+export const AFTER_FIRST_UNLOCK = 'afterFirstUnlock';
+export const getItemAsync = jest.fn(async (key) => keychain.get(key) ?? null);
+export const setItemAsync = jest.fn(async (key, value) => void keychain.set(key, value));
+export const deleteItemAsync = jest.fn(async (key) => void keychain.delete(key));
