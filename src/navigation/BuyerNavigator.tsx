@@ -3,6 +3,8 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
+import { useCartUnitCount } from '../stores/cart';
 import { commonScreens } from './commonScreens';
 import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
 import { renderTabBar } from './TabBar';
@@ -11,17 +13,19 @@ export function BuyerNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={BuyerTabs} />
+      <Stack.Screen name="Store" component={StoreScreen} />
       {commonScreens}
     </Stack.Navigator>
   );
 }
 
 function BuyerTabs(): ReactNode {
+  const cartUnitCount = useCartUnitCount();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Orders" component={OrderHistoryScreen} />
-      <Tab.Screen name="Cart" component={CartScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} options={{ tabBarBadge: cartUnitCount }} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

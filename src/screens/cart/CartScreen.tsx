@@ -1,7 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import type { TabScreenProps } from '../../config/routes';
+import { DeliveryAddressRow } from '../../features/addresses/DeliveryAddressRow';
+import { CheckoutFooter } from '../../features/checkout/CheckoutFooter';
+import { CheckoutPrompt } from '../../features/checkout/CheckoutPrompt';
+import { PaymentFields } from '../../features/checkout/PaymentFields';
+import { useCheckout } from '../../features/checkout/useCheckout';
 import { Screen } from '../../features/screen/Screen';
+import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { clearCart, setCart, useCartStore, type Cart } from '../../stores/cart';
+import { CartLinesCard } from './CartLinesCard';
+import { ClearCartButton } from './ClearCartButton';
 
-export function CartScreen(): ReactNode {
-  return <Screen action={<NotificationBell />}>{null}</Screen>;
+export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
+  const { t } = useTranslation();
+  const cart = useCartStore((state) => state.cart);
+
+  return (
+    <Screen title={t('cart.title')} action={cart && <ClearCartButton seller={cart.seller} />}>
+      {cart ? (
+        <CartCheckout key={cart.seller.id} cart={cart} />
+      ) : (
+        <ScreenScroll>
+          <EmptyState
+            artwork="emptyCart"
+            title={t('cart.empty.title')}
+            message={t('cart.empty.message')}
+          >
+            <Button label={t('cart.empty.action')} onPress={() => navigation.navigate('Home')} />
+          </EmptyState>
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
+}
+
+function CartCheckout({ cart }: { cart: Cart }): ReactNode {
+  const isFocused = useIsFocused();
+  const checkout = useCheckout({
+    ...cart,
+    onLinesChange: (lines) => setCart({ ...cart, lines }),
+    onPlaced: clearCart,
+  });
+
+  return (
+    <ScreenScroll
+      footer={<CheckoutFooter checkout={checkout} />}
+      onRefresh={checkout.refreshSeller}
+    >
+      <CartLinesCard checkout={checkout} />
+      <Card>
+        <DeliveryAddressRow address={checkout.address} />
+      </Card>
+      <Card>
+        <PaymentFields checkout={checkout} />
+      </Card>
+      {isFocused && <CheckoutPrompt checkout={checkout} />}
+    </ScreenScroll>
+  );
 }

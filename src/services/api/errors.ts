@@ -3,7 +3,7 @@ import type { ErrorCode } from './schema';
 /** Every way in which an API call can fail. Each code has a text under `errors` in i18n. */
 export type FailureCode = ErrorCode | 'NETWORK_ERROR' | 'TIMEOUT';
 
-const TRANSIENT_CODES: FailureCode[] = [
+export const TRANSIENT_CODES: FailureCode[] = [
   'NETWORK_ERROR',
   'TIMEOUT',
   'SERVICE_UNAVAILABLE',

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ProductTile } from '../../components/ProductTile';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { LineChanges } from './LineChanges';
+import { formatItemName, getMaxQty, type CheckedLine } from './orderLines';
+import type { Checkout } from './useCheckout';
+
+interface QtyControlProps {
+  checkout: Checkout;
+  line: CheckedLine;
+  canRemove: boolean;
+}
+
+interface OrderLineRowProps extends QtyControlProps {
+  tileSize: number;
+  /** The details under the item's name. */
+  children: ReactNode;
+}
+
+/** On a narrow phone the stepper wraps under the text. */
+export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowProps): ReactNode {
+  const { line } = control;
+  const isAvailable = line.qty > 0;
+  return (
+    <View className="flex-row items-start gap-3">
+      <ProductTile product={line.item} size={tileSize} isUnavailable={!isAvailable} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 self-center">
+        <View className="grow basis-[104px]">
+          <Text variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
+            {formatItemName(line.item)}
+          </Text>
+          {isAvailable && children}
+          <LineChanges line={line} />
+        </View>
+        <QtyControl {...control} />
+      </View>
+    </View>
+  );
+}
+
+function QtyControl({ checkout, line, canRemove }: QtyControlProps): ReactNode {
+  const { t } = useTranslation();
+  const name = formatItemName(line.item);
+
+  function changeQty(qty: number): void {
+    checkout.changeQty(line.item, qty);
+  }
+
+  if (line.qty > 0) {
+    return (
+      <Stepper
+        name={name}
+        value={line.qty}
+        min={1}
+        max={getMaxQty(line.item)}
+        isDisabled={checkout.isSending}
+        onChange={changeQty}
+        onRemove={canRemove ? () => changeQty(0) : undefined}
+      />
+    );
+  }
+  if (!canRemove) return null;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.remove', { name })}
+      variant="neutral"
+      onPress={() => changeQty(0)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+
+/** Lays its children out in two columns of equal width. */
+export function ProductGrid({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {Children.map(children, (child) => (
+        <View className="w-1/2 p-1.5">{child}</View>
+      ))}
+    </View>
+  );
+}
+
+export function ProductGridSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="mt-3 h-6 w-16 rounded-full" />
+      <ProductGrid>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Card key={index} className="gap-2.5 p-2">
+            <SkeletonBlock className="h-[104px] rounded-input" />
+            <SkeletonBlock className="ml-1.5 h-4 w-3/4 rounded-full" />
+            <SkeletonBlock className="ml-1.5 h-3 w-1/2 rounded-full" />
+            <SkeletonBlock className="h-11 w-11 self-end rounded-full" />
+          </Card>
+        ))}
+      </ProductGrid>
+    </Skeleton>
+  );
+}

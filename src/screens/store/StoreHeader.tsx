@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { SellerName } from '../../components/SellerName';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { SellerArrivalLine } from '../../features/checkout/SellerArrivalLine';
+import { BackButton } from '../../features/screen/BackButton';
+import { BrandHeader } from '../../features/screen/BrandHeader';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { SellerDetail } from '../../services/api/schema';
+
+interface StoreHeaderProps {
+  seller: SellerDetail | undefined;
+  isLoading: boolean;
+}
+
+export function StoreHeader({ seller, isLoading }: StoreHeaderProps): ReactNode {
+  const hasCard = seller !== undefined || isLoading;
+  return (
+    <View className="z-10">
+      <BrandHeader
+        className={`flex-row items-center justify-between ${hasCard ? 'pb-16' : 'pb-4'}`}
+      >
+        <BackButton />
+        {seller && <AvailabilityBadge seller={seller} />}
+        {seller && <ShareButton seller={seller} />}
+      </BrandHeader>
+      {hasCard && (
+        <View className="-mt-[52px] px-4">
+          {seller ? <SellerSummary seller={seller} /> : <RowsSkeleton rowCount={1} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function AvailabilityBadge({ seller }: { seller: SellerDetail }): ReactNode {
+  const { t } = useTranslation();
+  if (!seller.isOnline) return <Badge tone="neutral" icon="moon" label={t('store.offline')} />;
+  return seller.isBusy && <Badge tone="warning" icon="time" label={t('store.busy')} />;
+}
+
+function ShareButton({ seller: { name, referralCode } }: { seller: SellerDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl, shareText } = usePlatform();
+  if (!referralCode) return null;
+
+  const url = `${apiUrl}/s/${referralCode}`;
+  return (
+    <IconButton
+      icon="share-social-outline"
+      label={t('store.share')}
+      onPress={() => void shareText(t('store.shareMessage', { name, code: referralCode, url }))}
+    />
+  );
+}
+
+function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      className="flex-row items-center gap-3 p-3.5"
+      onPress={() => navigation.navigate('SellerReviews', { sellerId: seller.id })}
+    >
+      <Avatar name={seller.name} isLarge />
+      <View className="flex-1">
+        <SellerName name={seller.name} />
+        <SellerArrivalLine seller={seller} />
+      </View>
+      <View role="img" aria-label={t('store.reviews')}>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </View>
+    </Card>
+  );
+}
