@@ -22,7 +22,7 @@ export const sellers = {
     newestFirst: 'Newest first',
     empty: {
       title: 'No reviews yet',
-      message: '{{name}} is new here. After a delivery, you can leave the first one.',
+      message: 'This driver is new here. After a delivery, you can leave the first one.',
       action: 'Back to the store',
     },
   },
