@@ -41,6 +41,8 @@ export function persistQueries(queryClient: QueryClient): () => void {
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.isPersisted === true && state.data !== undefined,
+      // A queued mutation cannot run after a restart, because its function is not stored.
+      shouldDehydrateMutation: () => false,
       serializeData: limitPageCount,
     },
   });
