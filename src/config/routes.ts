@@ -2,6 +2,17 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** An address between the steps of adding or editing it. An unknown part is an empty string. */
+export interface AddressDraft {
+  street: string;
+  number: string;
+  district: string;
+  city: string;
+  state: string;
+  lat: number;
+  lng: number;
+}
+
 /** The tabs of every role. Each role's navigator registers its own. */
 export type TabParamList = {
   Home: undefined;
@@ -31,6 +42,9 @@ export type StackParamList = {
   // Buyer: addresses
   Addresses: undefined;
   AddressSearch: undefined;
+  AddressCity: { searchText: string };
+  AddressPin: { draft: AddressDraft; precision: 'house' | 'street' | 'district' | 'city' };
+  AddressForm: { draft: AddressDraft; addressId?: string };
 
   // Orders
   OrderDetail: { orderId: string };
@@ -39,7 +53,7 @@ export type StackParamList = {
   Delivery: { orderId: string };
 
   // Seller: catalog
-  CatalogItem: { catalogItemId?: string };
+  CatalogItem: { catalogItemId?: string; category?: 'gas' | 'water' };
 
   // Verification
   VerificationStatus: undefined;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BillScreen } from '../screens/billing/BillScreen';
+import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
@@ -12,6 +13,7 @@ export function SellerNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={SellerTabs} />
+      <Stack.Screen name="CatalogItem" component={CatalogItemScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

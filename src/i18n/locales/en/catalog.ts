@@ -1,1 +1,47 @@
-export const catalog = {};
+export const catalog = {
+  add: 'Add item',
+  onSale: 'On sale: {{name}}',
+  stock: 'Stock',
+  stockOf: 'stock of {{name}}',
+  badges: { paused: 'Paused', outOfStock: 'Out of stock', runningLow: 'Running low' },
+  defaultNames: { gas: 'Cooking gas', water: 'Mineral water' },
+  empty: {
+    title: 'What do you sell?',
+    message: 'Pick an item and set its price. Customers see it when you go online.',
+    preset: '{{size}} or another size',
+  },
+  form: {
+    newTitle: 'New item',
+    editTitle: 'Edit item',
+    category: 'Category',
+    size: 'Size',
+    otherSize: 'Other',
+    customSize: 'Other size',
+    customSizeExamples: { gas: '8 kg', water: '5 L' },
+    name: 'Name',
+    price: 'Price',
+    priceHint: 'Delivery included',
+    priceRange: 'Enter a price from {{min}} to {{max}}',
+    stockHint: 'Units with you',
+    stockRange: 'Enter 0 to {{max}}',
+    stockChanged:
+      'The stock went from {{from}} to {{to}} while you were editing. With your change it will be {{result}}.',
+    isRefill: {
+      label: 'Refill',
+      on: 'The customer hands in an empty one',
+      off: 'Sold with a new container',
+    },
+    active: { label: 'On sale', on: 'Customers can order it', off: 'Hidden from your store' },
+    create: 'Put on sale',
+    save: 'Save item',
+    saved: 'Item saved',
+    missingTitle: 'This item is gone',
+    missingMessage: 'It was deleted from your catalog.',
+  },
+  deletion: {
+    action: 'Delete item',
+    title: 'Delete “{{name}}”?',
+    message:
+      "It will leave your store. Past orders won't change. To hide it for a while, pause it instead.",
+  },
+};
