@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AddressCityScreen } from '../screens/addresses/AddressCityScreen';
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
+import { AddressFormScreen } from '../screens/addresses/AddressFormScreen';
+import { AddressPinScreen } from '../screens/addresses/AddressPinScreen';
+import { AddressSearchScreen } from '../screens/addresses/AddressSearchScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
@@ -14,6 +19,11 @@ export function BuyerNavigator(): ReactNode {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={BuyerTabs} />
       <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="Addresses" component={AddressesScreen} />
+      <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
+      <Stack.Screen name="AddressCity" component={AddressCityScreen} />
+      <Stack.Screen name="AddressPin" component={AddressPinScreen} />
+      <Stack.Screen name="AddressForm" component={AddressFormScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

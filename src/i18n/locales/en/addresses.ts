@@ -24,6 +24,7 @@ export const addresses = {
     introMessage: 'Type the street and the number, like “Av. Ipiranga 1200”.',
     emptyTitle: 'No street found',
     emptyMessage: 'Check the spelling, or add the address yourself below.',
+    resultCount_zero: 'No results',
     resultCount_one: '1 result',
     resultCount_other: '{{count}} results',
     manualTitle: "Can't find your street?",
@@ -42,7 +43,7 @@ export const addresses = {
     locating: 'Finding where you are…',
     searchInstead: 'Type my address',
     movePinInstead: 'Move the pin myself',
-    explanation: {
+    undetermined: {
       title: 'Find your door faster',
       message:
         'Botijá reads your location once, to put the pin on your door. It never follows you.',
@@ -73,6 +74,7 @@ export const addresses = {
     near: 'The pin is near {{streetLine}}',
     resolving: 'Finding the street…',
     unnamed: 'Your point on the map',
+    unknownLocality: 'You can type the details next',
     confirm: 'Confirm location',
   },
   form: {

@@ -26,6 +26,7 @@ export const addresses: typeof english = {
     introMessage: 'Digite a rua e o número, como “Av. Ipiranga 1200”.',
     emptyTitle: 'Nenhuma rua encontrada',
     emptyMessage: 'Confira o que digitou ou cadastre o endereço aqui embaixo.',
+    resultCount_zero: 'Nenhum resultado',
     resultCount_one: '1 resultado',
     resultCount_other: '{{count}} resultados',
     manualTitle: 'Não achou sua rua?',
@@ -44,7 +45,7 @@ export const addresses: typeof english = {
     locating: 'Buscando onde você está…',
     searchInstead: 'Digitar meu endereço',
     movePinInstead: 'Marcar no mapa',
-    explanation: {
+    undetermined: {
       title: 'Ache sua porta mais rápido',
       message:
         'O Botijá usa sua localização uma vez, para marcar sua porta no mapa. Nada de rastrear você.',
@@ -72,10 +73,11 @@ export const addresses: typeof english = {
     question: 'Sua porta é aqui?',
     instruction: 'Arraste o mapa até sua porta',
     hint: 'Mova o mapa até o marcador ficar na sua porta',
-    approximate: 'Esta posição é aproximada. Mova o mapa até o marcador ficar na sua porta.',
+    approximate: 'Posição aproximada. Mova o mapa até o marcador ficar na sua porta.',
     near: 'O marcador está perto de {{streetLine}}',
     resolving: 'Buscando a rua…',
     unnamed: 'Seu ponto no mapa',
+    unknownLocality: 'Você completa os dados a seguir',
     confirm: 'Confirmar local',
   },
   form: {

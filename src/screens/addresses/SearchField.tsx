@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
+import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
+
+const MAX_QUERY_LENGTH = 150;
+
+interface SearchFieldProps {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, text, onChange }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const clearButton = (
+    <Touchable
+      aria-label={t('addresses.search.clear')}
+      onPress={() => onChange('')}
+      className="h-12 w-12 items-center justify-center"
+    >
+      <Icon name="close-circle" color="textMuted" />
+    </Touchable>
+  );
+
+  return (
+    <TextField
+      isLabelHidden
+      autoFocus
+      icon="search"
+      label={label}
+      placeholder={label}
+      value={text}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={text !== '' && clearButton}
+      className="px-4 pb-2 pt-1"
+    />
+  );
+}
