@@ -38,6 +38,7 @@ export type StackParamList = {
   // Buyer: choosing a seller
   Store: { sellerId: string };
   SellerReviews: { sellerId: string };
+  ReferralCode: { code: string } | undefined;
 
   // Buyer: addresses
   Addresses: undefined;

@@ -1,7 +1,26 @@
 import type { ReactNode } from 'react';
-import { NotificationBell } from '../../features/notifications/NotificationBell';
-import { Screen } from '../../features/screen/Screen';
+import { View } from 'react-native';
+import { OfflineBanner } from '../../features/screen/OfflineBanner';
+import { QueryContent } from '../../features/screen/QueryContent';
+import { SellerCardsSkeleton } from '../../features/sellerList/SellerCardsSkeleton';
+import { useAddresses, useSelectedAddress } from '../../hooks/queries/addresses';
+import { FirstAddressPrompt } from './FirstAddressPrompt';
+import { HomeHeader } from './HomeHeader';
+import { NearbySellers } from './NearbySellers';
 
 export function HomeScreen(): ReactNode {
-  return <Screen action={<NotificationBell />}>{null}</Screen>;
+  const addressesQuery = useAddresses();
+  const address = useSelectedAddress();
+  // The key resets the scroll position and the map when the buyer picks another address.
+  if (address) return <NearbySellers key={address.id} address={address} />;
+
+  return (
+    <View className="flex-1 gap-3 bg-background">
+      <HomeHeader />
+      <OfflineBanner className="mx-4" />
+      <QueryContent query={addressesQuery} skeleton={<SellerCardsSkeleton cardCount={4} />}>
+        {() => <FirstAddressPrompt />}
+      </QueryContent>
+    </View>
+  );
 }

@@ -1,1 +1,55 @@
-export const home = {};
+export const home = {
+  address: {
+    deliverTo: 'Deliver to {{label}}',
+    choose: 'Choose an address',
+    hint: 'Changes the delivery address',
+  },
+  codeField: "Have a driver's code? Type it here",
+  firstAddress: {
+    title: 'Where should we deliver, {{name}}?',
+    message: 'Add your address to see the drivers near you, with their prices and ratings.',
+    action: 'Add my address',
+  },
+  map: {
+    label: 'Map of the search area',
+    sellerPin: 'Pin of {{name}}',
+    expand: 'Enlarge the map',
+    collapse: 'Shrink the map',
+  },
+  radius: { within: 'Within', label: 'Search radius' },
+  listLabel: 'Nearby drivers',
+  searching: 'Searching…',
+  sellerCount_one: '1 driver',
+  sellerCount_other: '{{count}} drivers',
+  size: {
+    label: 'Cylinder size',
+    any: 'Any size',
+    uses: {
+      '13 kg': 'The usual kitchen cylinder',
+      '5 kg': 'Camping and small stoves',
+      '8 kg': 'Small households',
+      '20 kg': 'Forklifts',
+      '45 kg': 'Buildings and restaurants',
+    },
+  },
+  sort: { label: 'Sort by', nearest: 'Nearest', cheapest: 'Cheapest', bestRated: 'Best rated' },
+  empty: {
+    title: 'No drivers nearby right now',
+    message: 'Nobody is online within {{radiusKm}} km of {{label}}. This list updates by itself.',
+  },
+  unavailable: {
+    allBusy: 'Every driver is on a delivery',
+    noGas: 'No free driver has gas right now',
+    noGasOfSize: 'No free driver has {{size}} gas',
+    message: 'This list updates by itself.',
+  },
+  refreshFailed: "Couldn't update. This list is from {{time}}.",
+  activeOrder: {
+    title: 'Waiting for {{name}}',
+    title_accepted: '{{name}} accepted your order',
+    title_on_the_way: '{{name}} is on the way',
+    several: '{{orderCount}} orders in progress',
+    estimate: 'About {{minutes}} min',
+    action: 'Track',
+  },
+};

@@ -1,3 +1,62 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  address: {
+    deliverTo: 'Entregar em {{label}}',
+    choose: 'Escolha um endereço',
+    hint: 'Troca o endereço de entrega',
+  },
+  codeField: 'Tem o código de um entregador?',
+  firstAddress: {
+    title: 'Onde vamos entregar, {{name}}?',
+    message: 'Cadastre seu endereço para ver os entregadores por perto, com preços e avaliações.',
+    action: 'Cadastrar endereço',
+  },
+  map: {
+    label: 'Mapa da área de busca',
+    sellerPin: 'Marcador de {{name}}',
+    expand: 'Ampliar o mapa',
+    collapse: 'Reduzir o mapa',
+  },
+  radius: { within: 'Até', label: 'Raio de busca' },
+  listLabel: 'Entregadores por perto',
+  searching: 'Buscando…',
+  sellerCount_one: '1 por perto',
+  sellerCount_other: '{{count}} por perto',
+  size: {
+    label: 'Tamanho do botijão',
+    any: 'Todos',
+    uses: {
+      '13 kg': 'P13, o botijão comum de cozinha',
+      '5 kg': 'P5, para camping e fogareiros',
+      '8 kg': 'P8, para quem cozinha pouco',
+      '20 kg': 'P20, para empilhadeiras',
+      '45 kg': 'P45, para condomínios e restaurantes',
+    },
+  },
+  sort: {
+    label: 'Ordenar por',
+    nearest: 'Distância',
+    cheapest: 'Preço',
+    bestRated: 'Avaliação',
+  },
+  empty: {
+    title: 'Nenhum entregador por perto',
+    message: 'Ninguém está online em até {{radiusKm}} km agora. A lista se atualiza sozinha.',
+  },
+  unavailable: {
+    allBusy: 'Todos estão fazendo entregas',
+    noGas: 'Ninguém livre tem gás agora',
+    noGasOfSize: 'Ninguém livre tem gás de {{size}}',
+    message: 'A lista se atualiza sozinha.',
+  },
+  refreshFailed: 'Não deu para atualizar. Lista de {{time}}.',
+  activeOrder: {
+    title: 'Aguardando {{name}}',
+    title_accepted: '{{name}} aceitou o pedido',
+    title_on_the_way: '{{name}} está a caminho',
+    several: '{{orderCount}} pedidos em andamento',
+    estimate: 'Cerca de {{minutes}} min',
+    action: 'Ver',
+  },
+};
