@@ -17,6 +17,7 @@ const SOURCES = {
   paid: require('../../assets/images/paid.png'),
   receipt: require('../../assets/images/receipt.png'),
   rejected: require('../../assets/images/rejected.png'),
+  reviews: require('../../assets/images/reviews.png'),
   scooter: require('../../assets/images/scooter.png'),
   stopwatch: require('../../assets/images/stopwatch.png'),
   underReview: require('../../assets/images/under-review.png'),

@@ -7,7 +7,10 @@ import { AddressPinScreen } from '../screens/addresses/AddressPinScreen';
 import { AddressSearchScreen } from '../screens/addresses/AddressSearchScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
+import { ReferralCodeScreen } from '../screens/referral/ReferralCodeScreen';
+import { SellerReviewsScreen } from '../screens/reviews/SellerReviewsScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
 import { useCartUnitCount } from '../stores/cart';
 import { commonScreens } from './commonScreens';
@@ -24,6 +27,9 @@ export function BuyerNavigator(): ReactNode {
       <Stack.Screen name="AddressCity" component={AddressCityScreen} />
       <Stack.Screen name="AddressPin" component={AddressPinScreen} />
       <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+      <Stack.Screen name="SellerReviews" component={SellerReviewsScreen} />
+      <Stack.Screen name="ReferralCode" component={ReferralCodeScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -9,6 +9,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { AuthNavigator } from './AuthNavigator';
 import { BuyerNavigator } from './BuyerNavigator';
 import { ReviewerNavigator } from './ReviewerNavigator';
+import { SellerLinkProvider, useSellerLinks } from './sellerLinks';
 import { SellerNavigator } from './SellerNavigator';
 
 const NAVIGATORS = { buyer: BuyerNavigator, seller: SellerNavigator, reviewer: ReviewerNavigator };
@@ -31,9 +32,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <CurrentUserContext key={user?.id} value={user}>
-        <OverlayProvider>{user ? <SignedInNavigator /> : <AuthNavigator />}</OverlayProvider>
-      </CurrentUserContext>
+      <SellerLinkProvider>
+        <CurrentUserContext key={user?.id} value={user}>
+          <OverlayProvider>{user ? <SignedInNavigator /> : <AuthNavigator />}</OverlayProvider>
+        </CurrentUserContext>
+      </SellerLinkProvider>
     </NavigationContainer>
   );
 }
@@ -41,5 +44,6 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 function SignedInNavigator(): ReactNode {
   const Navigator = NAVIGATORS[useCurrentUser().role];
   useRealtimeSync();
+  useSellerLinks();
   return <Navigator />;
 }

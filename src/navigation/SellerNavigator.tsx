@@ -4,6 +4,7 @@ import { BillScreen } from '../screens/billing/BillScreen';
 import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
 import { commonScreens } from './commonScreens';
 import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
@@ -14,6 +15,7 @@ export function SellerNavigator(): ReactNode {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={SellerTabs} />
       <Stack.Screen name="CatalogItem" component={CatalogItemScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -11,7 +11,7 @@ export interface CheckedLine extends OrderLine {
   changes: LineChange[];
 }
 
-export function formatItemName({ name, sizeLabel }: LineItem): string {
+export function formatItemName({ name, sizeLabel }: Pick<LineItem, 'name' | 'sizeLabel'>): string {
   return `${name} ${sizeLabel}`;
 }
 

@@ -7,12 +7,10 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { RatingLine } from '../../components/RatingLine';
 import { SellerName } from '../../components/SellerName';
 import { useIsConnected } from '../../hooks/useIsConnected';
-import { useFormatters } from '../../i18n/formatters';
 import type { NearbySeller } from '../../services/api/schema';
-import { joinDetails } from '../../utils/text';
+import { SellerArrivalLine } from '../checkout/SellerArrivalLine';
 import { GasPrice, NoGas } from './GasPrice';
 import { getSellerBadges, isSellerOrderable, type OrderableSeller } from './sellerBadges';
 
@@ -63,10 +61,6 @@ export const SellerCard = memo(function SellerCard({
 });
 
 function SellerSummary({ seller, badge }: { seller: NearbySeller; badge: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const estimate = t('common.aboutMinutes', { minutes: seller.etaMinutes });
-
   return (
     <>
       <Avatar name={seller.name} />
@@ -75,10 +69,7 @@ function SellerSummary({ seller, badge }: { seller: NearbySeller; badge: ReactNo
           <SellerName name={seller.name} />
           {badge}
         </View>
-        <RatingLine
-          seller={seller}
-          details={joinDetails(formatDistance(seller.distanceKm), estimate)}
-        />
+        <SellerArrivalLine seller={seller} />
       </View>
     </>
   );

@@ -1,1 +1,41 @@
-export const orders = {};
+export const orders = {
+  title: 'Your orders',
+  inProgress: 'In progress',
+  earlier: 'Earlier',
+  track: 'Track',
+  statuses: {
+    pending: 'Waiting',
+    accepted: 'Accepted',
+    on_the_way: 'On the way',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+  },
+  empty: {
+    title: 'No orders yet',
+    buyer: {
+      message: 'Your orders will be kept here, ready to repeat.',
+      action: 'Find a driver',
+    },
+    seller: {
+      message: 'Go online, and the orders you receive will be kept here.',
+      action: 'Go to Today',
+    },
+  },
+  detail: {
+    title: 'Order details',
+    expiryReason: "The order wasn't accepted within one minute.",
+    items: 'Items',
+    unitPrice: '{{price}} each',
+    total: 'Total, delivery included',
+    payment: 'Payment',
+    paymentStatuses: { paid: 'paid', due: 'on delivery', notCharged: 'not charged' },
+    changeFor: 'Change for {{amount}}',
+    delivery: 'Delivery',
+    instructions: 'Note for the driver',
+    hiddenAddress: 'The full address is shown only during the delivery.',
+    yourRating: 'Your rating',
+    ratePrompt: 'How was this delivery?',
+    rate: 'Rate',
+  },
+};

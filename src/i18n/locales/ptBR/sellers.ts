@@ -24,7 +24,8 @@ export const sellers: typeof english = {
     newestFirst: 'Mais recentes',
     empty: {
       title: 'Ainda sem avaliações',
-      message: 'Esse entregador chegou há pouco. Depois de uma entrega, você pode deixar a primeira.',
+      message:
+        'Esse entregador chegou há pouco. Depois de uma entrega, você pode deixar a primeira.',
       action: 'Voltar para a loja',
     },
   },

@@ -1,0 +1,7 @@
+import type { OrderItem } from '../../services/api/schema';
+import { formatItemName } from '../checkout/orderLines';
+
+/** "2 × Cooking gas 13 kg" */
+export function formatOrderItem(item: OrderItem): string {
+  return `${item.qty} × ${formatItemName(item)}`;
+}
