@@ -52,6 +52,8 @@ export type StackParamList = {
   OrderTracking: { orderId: string };
   Rating: { orderId: string };
   Delivery: { orderId: string };
+  DeliveryProof: { orderId: string };
+  CancelDelivery: { orderId: string };
 
   // Seller: catalog
   CatalogItem: { catalogItemId?: string; category?: 'gas' | 'water' };

@@ -9,9 +9,11 @@ import { CartScreen } from '../screens/cart/CartScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
+import { RatingScreen } from '../screens/rating/RatingScreen';
 import { ReferralCodeScreen } from '../screens/referral/ReferralCodeScreen';
 import { SellerReviewsScreen } from '../screens/reviews/SellerReviewsScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
+import { OrderTrackingScreen } from '../screens/tracking/OrderTrackingScreen';
 import { useCartUnitCount } from '../stores/cart';
 import { commonScreens } from './commonScreens';
 import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
@@ -30,6 +32,8 @@ export function BuyerNavigator(): ReactNode {
       <Stack.Screen name="SellerReviews" component={SellerReviewsScreen} />
       <Stack.Screen name="ReferralCode" component={ReferralCodeScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="OrderTracking" component={OrderTrackingScreen} />
+      <Stack.Screen name="Rating" component={RatingScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

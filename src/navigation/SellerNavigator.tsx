@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
+import { useProofUploader } from '../hooks/queries/unsentProof';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BillScreen } from '../screens/billing/BillScreen';
 import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { CancelDeliveryScreen } from '../screens/delivery/CancelDeliveryScreen';
+import { DeliveryProofScreen } from '../screens/delivery/DeliveryProofScreen';
+import { DeliveryScreen } from '../screens/delivery/DeliveryScreen';
+import { useDeliveryRestore } from '../screens/delivery/useDeliveryRestore';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
 import { commonScreens } from './commonScreens';
@@ -11,17 +16,22 @@ import { SCREEN_OPTIONS, Stack, Tab } from './navigators';
 import { renderTabBar } from './TabBar';
 
 export function SellerNavigator(): ReactNode {
+  useProofUploader();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={SellerTabs} />
       <Stack.Screen name="CatalogItem" component={CatalogItemScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
+      <Stack.Screen name="DeliveryProof" component={DeliveryProofScreen} />
+      <Stack.Screen name="CancelDelivery" component={CancelDeliveryScreen} />
       {commonScreens}
     </Stack.Navigator>
   );
 }
 
 function SellerTabs(): ReactNode {
+  useDeliveryRestore();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen name="Today" component={DashboardScreen} />

@@ -6,13 +6,21 @@ import type { Locale, ThemePref } from '../services/api/schema';
 interface Preferences {
   theme: ThemePref;
   language: Locale | 'system';
+  hasSeenBackgroundLocationPrompt: boolean;
 }
 
 /** The phone's settings, which outlast a sign-out. */
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: 'system' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      language: 'system',
+      hasSeenBackgroundLocationPrompt: false,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );

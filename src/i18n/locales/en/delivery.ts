@@ -1,5 +1,4 @@
 export const delivery = {
-  title: 'Delivery',
   pickUp: 'Picked up / On the way',
   pickedUp: "The customer knows you're on the way",
   deliver: 'Delivered',
@@ -72,6 +71,7 @@ export const delivery = {
       message: "We'll send it as soon as there is a connection. New orders resume after that.",
     },
     sendNow: 'Send now',
+    sendingNow: 'Sending',
   },
   completed: { title: 'Delivery complete', message: '{{amount}} added to your sales.' },
   cancelled: { title: 'Delivery cancelled', message: 'The items are back in your stock.' },

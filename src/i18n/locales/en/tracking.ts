@@ -1,9 +1,7 @@
 export const tracking = {
-  title: 'Your order',
   proof: 'Proof of delivery',
   unnamedSeller: 'Your driver',
   seeAllSellers: 'See all drivers',
-  details: 'Details',
   stepNotReached: 'not yet',
   steps: {
     pending: 'Sent',
@@ -25,9 +23,8 @@ export const tracking = {
     cash: 'Pay in cash on delivery',
     card: 'Pay by card on delivery',
   },
-  paymentWithChange: 'Pay {{changeFor}} in cash, get {{change}} back',
+  paymentWithChange: 'Cash · {{change}} in change',
   paymentMade: { pix: 'Paid with PIX', cash: 'Paid in cash', card: 'Paid by card' },
-  nothingToPay: 'Nothing to pay',
   pending: {
     title: 'Waiting for {{name}}',
     message: 'Drivers have one minute to accept',
@@ -40,7 +37,7 @@ export const tracking = {
   accepted: {
     title: 'Order accepted',
     estimate: 'Here in about {{minutes}} min',
-    message: '{{name}} accepted your order',
+    message: '{{name}} accepted',
   },
   on_the_way: {
     title: 'Out for delivery',
@@ -51,7 +48,7 @@ export const tracking = {
   live: 'Live',
   delayed: {
     title: 'Location delayed',
-    message: 'No update since {{time}}. {{name}} may have a weak signal.',
+    message: 'Last position received at {{time}}.',
   },
   overdue: {
     title: 'This is taking too long',

@@ -1,7 +1,6 @@
 import type { delivery as english } from '../en/delivery';
 
 export const delivery: typeof english = {
-  title: 'Entrega',
   pickUp: 'Saí para entrega',
   pickedUp: 'O cliente já sabe que você está a caminho',
   deliver: 'Entreguei',
@@ -74,6 +73,7 @@ export const delivery: typeof english = {
       message: 'Vamos enviar assim que houver conexão. Depois disso você volta a receber pedidos.',
     },
     sendNow: 'Enviar agora',
+    sendingNow: 'Enviando',
   },
   completed: { title: 'Entrega concluída', message: 'Mais {{amount}} nas suas vendas.' },
   cancelled: { title: 'Entrega cancelada', message: 'Os itens voltaram para o seu estoque.' },

@@ -1,11 +1,9 @@
 import type { tracking as english } from '../en/tracking';
 
 export const tracking: typeof english = {
-  title: 'Seu pedido',
   proof: 'Foto da entrega',
   unnamedSeller: 'Seu entregador',
   seeAllSellers: 'Ver todos os entregadores',
-  details: 'Detalhes',
   stepNotReached: 'ainda não',
   steps: {
     pending: 'Enviado',
@@ -27,9 +25,8 @@ export const tracking: typeof english = {
     cash: 'Pague em dinheiro na entrega',
     card: 'Pague com cartão na entrega',
   },
-  paymentWithChange: 'Pague com {{changeFor}} e receba {{change}} de troco',
+  paymentWithChange: 'Dinheiro · {{change}} de troco',
   paymentMade: { pix: 'Pago com PIX', cash: 'Pago em dinheiro', card: 'Pago com cartão' },
-  nothingToPay: 'Nada a pagar',
   pending: {
     title: 'Aguardando {{name}}',
     message: 'O entregador tem um minuto para aceitar',
@@ -42,7 +39,7 @@ export const tracking: typeof english = {
   accepted: {
     title: 'Pedido aceito',
     estimate: 'Chega em cerca de {{minutes}} min',
-    message: '{{name}} aceitou seu pedido',
+    message: '{{name}} aceitou',
   },
   on_the_way: {
     title: 'Saiu para entrega',
@@ -53,7 +50,7 @@ export const tracking: typeof english = {
   live: 'Ao vivo',
   delayed: {
     title: 'Localização atrasada',
-    message: 'Sem atualização desde {{time}}. {{name}} pode estar com sinal fraco.',
+    message: 'Última posição às {{time}}.',
   },
   overdue: {
     title: 'Está demorando demais',

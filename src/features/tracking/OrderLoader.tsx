@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useOrder } from '../../hooks/queries/orders';
+import type { Order } from '../../services/api/schema';
+import { QueryPlaceholder } from '../screen/QueryContent';
+import { Screen } from '../screen/Screen';
+import { ScreenScroll } from '../screen/ScreenScroll';
+
+interface OrderLoaderProps {
+  orderId: string;
+  /** Returns a whole screen, since its layout depends on the order's status. */
+  children: (order: Order) => ReactNode;
+}
+
+/** Shows the loading, offline or error screen until the order is known. */
+export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactNode {
+  const query = useOrder(orderId);
+  if (query.data) return children(query.data);
+
+  return (
+    <Screen>
+      <ScreenScroll>
+        <QueryPlaceholder query={query} skeleton={<OrderSkeleton />} />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function OrderSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="mb-2 aspect-square rounded-sheet" />
+      <SkeletonBlock className="h-6 w-3/5 rounded-full" />
+      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
+      <View className="flex-row gap-1.5 py-2">
+        {Array.from({ length: 4 }, (_, index) => (
+          <SkeletonBlock key={index} className="h-1.5 flex-1 rounded-full" />
+        ))}
+      </View>
+      <SkeletonBlock className="h-16 rounded-input" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { ContactButtons } from '../../features/orders/ContactButtons';
+import { MapScreen } from '../../features/screen/MapScreen';
+import { RouteMap } from '../../features/tracking/RouteMap';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useFormatters } from '../../i18n/formatters';
+import type { Order, OrderAddress } from '../../services/api/schema';
+import { formatDetailLine, formatStreetLine } from '../../utils/address';
+import { joinDetails } from '../../utils/text';
+import { BackgroundLocationPrompt } from './BackgroundLocationPrompt';
+import { CollectionSummary } from './CollectionSummary';
+import { LocationOffNotice } from './LocationOffNotice';
+import { NextActionButton } from './NextActionButton';
+import { ProblemButton } from './ProblemButton';
+import { RouteButton } from './RouteButton';
+
+interface ActiveDeliveryProps {
+  order: Order;
+  buyer: NonNullable<Order['buyer']>;
+  address: OrderAddress;
+}
+
+export function ActiveDelivery({ order, buyer, address }: ActiveDeliveryProps): ReactNode {
+  return (
+    <MapScreen
+      map={<DeliveryMap order={order} address={address} />}
+      action={<ProblemButton orderId={order.id} buyer={buyer} />}
+      footer={<NextActionButton order={order} />}
+    >
+      <AddressHeading order={order} address={address} />
+      {address.deliveryInstructions !== null && (
+        <Notice tone="warning" icon="chatbubble-ellipses" message={address.deliveryInstructions} />
+      )}
+      <LocationOffNotice />
+      <View className="flex-row items-center gap-3">
+        <Avatar name={buyer.name} />
+        <Text variant="subtitle" numberOfLines={2} className="flex-1">
+          {buyer.name}
+        </Text>
+        <ContactButtons phone={buyer.phone} />
+      </View>
+      <CollectionSummary order={order} />
+      <BackgroundLocationPrompt />
+    </MapScreen>
+  );
+}
+
+function DeliveryMap({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): ReactNode {
+  const position = useOwnPosition();
+  return <RouteMap destination={address} seller={position ?? order.lastPing ?? undefined} />;
+}
+
+function AddressHeading({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): ReactNode {
+  const { formatDistance } = useFormatters();
+  const { distanceKm } = order.lastPing ?? order;
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text role="heading" variant="title">
+          {formatStreetLine(address)}
+        </Text>
+        <Text color="textMuted">
+          {joinDetails(formatDetailLine(address), formatDistance(distanceKm))}
+        </Text>
+      </View>
+      <RouteButton address={address} />
+    </View>
+  );
+}

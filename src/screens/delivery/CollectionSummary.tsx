@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+import type { Order } from '../../services/api/schema';
+import { formatOrderItem } from '../../utils/orderItems';
+
+/** What changes hands at the door: the payment, the change, the items and the empty containers. */
+export function CollectionSummary({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { items, paymentMethod, subtotalCents, changeForCents } = order;
+  const refillCount = items.reduce((count, item) => count + (item.isRefill ? item.qty : 0), 0);
+
+  return (
+    <View className="gap-0.5 rounded-input bg-surfaceVariant p-3">
+      <AmountRow label={t(`delivery.collect.${paymentMethod}`)} amountCents={subtotalCents} />
+      {changeForCents !== null && changeForCents > subtotalCents && (
+        <AmountRow
+          label={t('delivery.changeFor', { amount: formatMoney(changeForCents) })}
+          amountCents={changeForCents - subtotalCents}
+        />
+      )}
+      <Text variant="caption" color="textMuted">
+        {items.map(formatOrderItem).join(', ')}
+      </Text>
+      {refillCount > 0 && (
+        <Text variant="captionStrong" color="textMuted">
+          {t('delivery.emptyContainers', { count: refillCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function AmountRow({ label, amountCents }: { label: string; amountCents: number }): ReactNode {
+  const { formatMoney } = useFormatters();
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <Text variant="bodyStrong" className="flex-1">
+        {label}
+      </Text>
+      <Text variant="amount">{formatMoney(amountCents)}</Text>
+    </View>
+  );
+}

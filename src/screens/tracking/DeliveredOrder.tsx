@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { OrderTimeline } from '../../features/orders/OrderTimeline';
+import { ProofPhoto } from '../../features/orders/ProofPhoto';
+import { Screen } from '../../features/screen/Screen';
+import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { SupportLink } from '../../features/support/SupportLink';
+import {
+  calculateDeliveryMinutes,
+  getSellerFirstName,
+} from '../../features/tracking/orderTextValues';
+import { StatusHero } from '../../features/tracking/StatusHero';
+import type { Order } from '../../services/api/schema';
+import { OrderSummary } from './OrderSummary';
+import { SellerRow } from './SellerRow';
+
+export function DeliveredOrder({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const name = getSellerFirstName(t, order);
+  const minutes = calculateDeliveryMinutes(order);
+  const hasGas = order.items.some(({ category }) => category === 'gas');
+
+  return (
+    <Screen>
+      <ScreenScroll footer={<NextStepButton order={order} />}>
+        <StatusHero
+          artwork="delivered"
+          tone="success"
+          size={96}
+          title={t('tracking.delivered.title')}
+          message={t('tracking.delivered.message', { name, minutes })}
+        />
+        <ProofPhoto order={order} />
+        {order.rating && (
+          <Card>
+            <ListRow
+              icon="star"
+              tone="warning"
+              title={t('rating.givenStars', { count: order.rating.stars })}
+              subtitle={order.rating.comment ?? undefined}
+            />
+          </Card>
+        )}
+        <Card>
+          <OrderTimeline order={order} />
+          <Divider />
+          <SellerRow seller={order.seller} />
+          <OrderSummary order={order} />
+        </Card>
+        {hasGas && order.seller.phone !== null && (
+          <Notice tone="info" icon="flame" message={t('tracking.delivered.leakAdvice')} />
+        )}
+        <SupportLink />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function NextStepButton({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return order.canRate ? (
+    <Button
+      label={t('tracking.delivered.rate', { name: getSellerFirstName(t, order) })}
+      icon="star"
+      onPress={() => navigation.navigate('Rating', { orderId: order.id })}
+    />
+  ) : (
+    <Button label={t('tracking.delivered.done')} variant="outline" onPress={navigation.goBack} />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Divider } from '../../components/Divider';
+import { OrderTimeline } from '../../features/orders/OrderTimeline';
+import { MapScreen } from '../../features/screen/MapScreen';
+import { RouteMap } from '../../features/tracking/RouteMap';
+import { useOrderPing } from '../../hooks/queries/orders';
+import type { Order } from '../../services/api/schema';
+import { ArrivalEstimate } from './ArrivalEstimate';
+import { OrderSummary } from './OrderSummary';
+import { CancelPendingButton, PendingHeading } from './PendingOrder';
+import { SellerRow } from './SellerRow';
+
+export function OpenOrder({ order }: { order: Order }): ReactNode {
+  const isPending = order.status === 'pending';
+  return (
+    <MapScreen
+      map={<TrackingMap order={order} />}
+      footer={isPending && <CancelPendingButton order={order} />}
+    >
+      {isPending ? <PendingHeading order={order} /> : <ArrivalEstimate order={order} />}
+      <OrderTimeline order={order} />
+      {!isPending && (
+        <>
+          <Divider />
+          <SellerRow seller={order.seller} />
+        </>
+      )}
+      <OrderSummary order={order} />
+    </MapScreen>
+  );
+}
+
+function TrackingMap({ order }: { order: Order }): ReactNode {
+  const ping = useOrderPing(order.id);
+  const address = order.addressSnapshot;
+  return 'lat' in address && <RouteMap destination={address} seller={ping} />;
+}
