@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
-import { formatOrderItem } from '../../utils/orderItems';
+import { formatOrderItem } from '../../features/orders/orderItems';
 
 /** What changes hands at the door: the payment, the change, the items and the empty containers. */
 export function CollectionSummary({ order }: { order: Order }): ReactNode {

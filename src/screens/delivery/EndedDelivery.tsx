@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -11,6 +10,7 @@ import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { SupportLink } from '../../features/support/SupportLink';
 import { StatusHero } from '../../features/tracking/StatusHero';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
 
@@ -21,7 +21,7 @@ const ILLUSTRATIONS = {
 
 export function EndedDelivery({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { formatMoney } = useFormatters();
   const outcome = order.status === 'delivered' ? 'completed' : 'cancelled';
   const cancelReason = getCancelReasonText(t, order, 'seller');
@@ -33,7 +33,7 @@ export function EndedDelivery({ order }: { order: Order }): ReactNode {
           <Button
             label={t('delivery.backToToday')}
             size="large"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
+            onPress={() => openTab('Today')}
           />
         }
       >

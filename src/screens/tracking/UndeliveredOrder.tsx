@@ -10,6 +10,7 @@ import { AlternativeSellers } from '../../features/sellerList/AlternativeSellers
 import { SupportLink } from '../../features/support/SupportLink';
 import { getSellerFirstName } from '../../features/tracking/orderTextValues';
 import { StatusHero } from '../../features/tracking/StatusHero';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import type { CancelReason, Order } from '../../services/api/schema';
 
 type Ending = CancelReason | 'expired' | 'cancelledByBuyer';
@@ -39,7 +40,7 @@ function getEnding({ cancelReason, cancelledBy }: Order): Ending {
 /** An expired or cancelled order: what happened, how to fix the cause, and who else is free. */
 export function UndeliveredOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const name = getSellerFirstName(t, order);
   const ending = getEnding(order);
 
@@ -50,7 +51,7 @@ export function UndeliveredOrder({ order }: { order: Order }): ReactNode {
           <Button
             label={t('tracking.seeAllSellers')}
             variant="outline"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+            onPress={() => openTab('Home')}
           />
         }
       >
