@@ -30,6 +30,9 @@ export type TabParamList = {
 export type StackParamList = {
   // Signed out
   SignIn: undefined;
+  SignUp: { role: 'buyer' | 'seller'; name: string; phone: string; rememberMe: boolean };
+  ForgotPassword: { email: string; rememberMe: boolean };
+  ResetPassword: { email: string; rememberMe: boolean };
 
   // Every role
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

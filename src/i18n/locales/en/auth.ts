@@ -1,1 +1,57 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Gas and water at your door in minutes',
+  name: 'Full name',
+  namePlaceholder: 'First and last name',
+  phone: 'Phone',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  passwordPlaceholder: 'Your password',
+  newPassword: 'New password',
+  newPasswordPlaceholder: 'Choose a password',
+  passwordRule: 'Use at least {{min}} characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  rememberMe: 'Remember me',
+  signIn: {
+    action: 'Sign in',
+    withPasskey: 'Sign in with a passkey',
+    forgotPassword: 'Forgot password?',
+  },
+  signUp: {
+    action: 'Create account',
+    role: 'Account type',
+    roles: {
+      buyer: { title: 'Buyer', description: 'I want to order' },
+      seller: { title: 'Seller', description: 'I sell and deliver' },
+    },
+    title: 'Almost there, {{name}}',
+    message: 'Choose how you will sign in to Botijá.',
+    withPasskey: 'Use a passkey instead',
+    privacy: 'How we use your data',
+  },
+  reset: {
+    title: 'Reset password',
+    request: {
+      title: 'It happens to everyone',
+      message: "We'll email you a code to choose a new password.",
+      action: 'Send code',
+    },
+    confirm: {
+      title: 'Check your email',
+      message: 'If {{email}} has an account, a code is on its way.',
+      code: '6-digit code',
+      codeHint: 'It works for 15 minutes. Check your spam folder too.',
+      incompleteCode: 'Enter the 6 digits from the email',
+      action: 'Save and sign in',
+      resend: 'Send a new code',
+      resent: 'New code requested. Use the latest email.',
+    },
+    unavailable: {
+      title: "We can't email you a code",
+      withSupport: "Reach us at {{contact}} and we'll help you get back into your account.",
+      withoutSupport: 'If you have added a passkey, sign in with it.',
+      back: 'Back to sign-in',
+    },
+  },
+};

@@ -1,3 +1,59 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = {
+  tagline: 'Gás e água na sua porta em minutos',
+  name: 'Nome completo',
+  namePlaceholder: 'Nome e sobrenome',
+  phone: 'Telefone',
+  email: 'E-mail',
+  emailPlaceholder: 'voce@exemplo.com',
+  password: 'Senha',
+  passwordPlaceholder: 'Sua senha',
+  newPassword: 'Nova senha',
+  newPasswordPlaceholder: 'Crie uma senha',
+  passwordRule: 'Use pelo menos {{min}} caracteres',
+  showPassword: 'Mostrar senha',
+  hidePassword: 'Ocultar senha',
+  rememberMe: 'Lembrar de mim',
+  signIn: {
+    action: 'Entrar',
+    withPasskey: 'Usar chave de acesso',
+    forgotPassword: 'Esqueci a senha',
+  },
+  signUp: {
+    action: 'Criar conta',
+    role: 'Tipo de conta',
+    roles: {
+      buyer: { title: 'Cliente', description: 'Quero pedir' },
+      seller: { title: 'Entregador', description: 'Quero vender' },
+    },
+    title: 'Falta pouco, {{name}}',
+    message: 'Escolha como você vai entrar no Botijá.',
+    withPasskey: 'Prefiro chave de acesso',
+    privacy: 'Como usamos seus dados',
+  },
+  reset: {
+    title: 'Redefinir senha',
+    request: {
+      title: 'Acontece com todo mundo',
+      message: 'Vamos enviar um código por e-mail para você criar outra senha.',
+      action: 'Enviar código',
+    },
+    confirm: {
+      title: 'Confira seu e-mail',
+      message: 'Se {{email}} tiver uma conta, o código já está a caminho.',
+      code: 'Código de 6 dígitos',
+      codeHint: 'Vale por 15 minutos. Veja também o spam.',
+      incompleteCode: 'Digite os 6 dígitos que chegaram por e-mail',
+      action: 'Salvar e entrar',
+      resend: 'Enviar outro código',
+      resent: 'Novo código solicitado. Use o e-mail mais recente.',
+    },
+    unavailable: {
+      title: 'Não dá para enviar o código',
+      withSupport: 'Fale com a gente em {{contact}} para recuperar sua conta.',
+      withoutSupport: 'Se você tem uma chave de acesso, entre com ela.',
+      back: 'Voltar para o login',
+    },
+  },
+};

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenIntro } from '../../components/ScreenIntro';
+import type { ScreenProps } from '../../config/routes';
+import { createEmailSchema } from '../../features/forms/fieldSchemas';
+import { Screen } from '../../features/screen/Screen';
+import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { buildSupportUrl, SupportLink } from '../../features/support/SupportLink';
+import { useRequestResetCode } from '../../hooks/queries/auth';
+import { usePublicConfig } from '../../hooks/queries/publicConfig';
+import { openLink } from '../../services/links';
+import { EmailField } from './EmailField';
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactNode {
+  const { t } = useTranslation();
+  const { data: config } = usePublicConfig();
+
+  return (
+    <Screen title={t('auth.reset.title')}>
+      {config?.isPasswordResetEnabled === false ? (
+        <ResetUnavailable supportContact={config.supportContact} onBack={navigation.goBack} />
+      ) : (
+        <CodeRequestForm
+          initialEmail={route.params.email}
+          onSent={(email) => navigation.navigate('ResetPassword', { ...route.params, email })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface CodeRequestFormProps {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}
+
+function CodeRequestForm({ initialEmail, onSent }: CodeRequestFormProps): ReactNode {
+  const { t } = useTranslation();
+  const requestCode = useRequestResetCode();
+  const form = useForm({
+    resolver: zodResolver(z.object({ email: createEmailSchema(t) })),
+    defaultValues: { email: initialEmail },
+  });
+  const submitForm = form.handleSubmit(({ email }) => {
+    if (!requestCode.isPending) requestCode.mutate(email, { onSuccess: () => onSent(email) });
+  });
+
+  return (
+    <ScreenScroll
+      footer={
+        <Button
+          label={t('auth.reset.request.action')}
+          isLoading={requestCode.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScreenIntro
+        artwork="padlock"
+        title={t('auth.reset.request.title')}
+        message={t('auth.reset.request.message')}
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="send"
+        onSubmitEditing={() => submitForm()}
+      />
+      <SupportLink />
+    </ScreenScroll>
+  );
+}
+
+interface ResetUnavailableProps {
+  supportContact: string | null;
+  onBack: () => void;
+}
+
+function ResetUnavailable({ supportContact, onBack }: ResetUnavailableProps): ReactNode {
+  const { t } = useTranslation();
+  const message = supportContact
+    ? t('auth.reset.unavailable.withSupport', { contact: supportContact })
+    : t('auth.reset.unavailable.withoutSupport');
+
+  return (
+    <ScreenScroll>
+      <EmptyState artwork="padlock" title={t('auth.reset.unavailable.title')} message={message}>
+        {supportContact !== null && (
+          <Button
+            label={t('common.support.action')}
+            onPress={() => openLink(buildSupportUrl(supportContact))}
+          />
+        )}
+        <Button label={t('auth.reset.unavailable.back')} variant="outline" onPress={onBack} />
+      </EmptyState>
+    </ScreenScroll>
+  );
+}
