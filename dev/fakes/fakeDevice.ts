@@ -13,6 +13,7 @@ interface FakeDeviceState {
   /** Null is a phone without a GPS fix. */
   position: Omit<Position, 'timestampMs'> | null;
   isLocationTaskRunning: boolean;
+  isOfferAlarmOn: boolean;
   storedToken: string | null;
   /** Data URLs by file name. */
   storedFiles: Record<string, string | undefined>;
@@ -30,6 +31,7 @@ export const fakeDevice = createStore<FakeDeviceState>(() => ({
   promptAnswer: 'granted',
   position: { lat: -30.0298, lng: -51.2168, heading: 120 },
   isLocationTaskRunning: false,
+  isOfferAlarmOn: false,
   storedToken: null,
   storedFiles: {},
   shownNotifications: [],

@@ -25,3 +25,8 @@ export const fakePushGateway: PushGateway = {
   register: () => undefined,
   onMessage: createSubscriber('scriptedMessage'),
 };
+
+export function startFakeOfferAlarm(): () => void {
+  fakeDevice.setState({ isOfferAlarmOn: true });
+  return () => fakeDevice.setState({ isOfferAlarmOn: false });
+}

@@ -5,7 +5,7 @@ import { fakeDevice } from './fakeDevice';
 import { fakeFiles } from './fakeFiles';
 import { fakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
-import { fakeNotifications, fakePushGateway } from './fakeNotifications';
+import { fakeNotifications, fakePushGateway, startFakeOfferAlarm } from './fakeNotifications';
 
 const fakePermissions: Permissions = {
   getStatus: async (name) => fakeDevice.getState().permissions[name] ?? 'undetermined',
@@ -36,6 +36,7 @@ export const fakePlatform: Omit<PlatformServices, 'apiUrl'> = {
   tokenStorage: fakeTokenStorage,
   notifications: fakeNotifications,
   createPushGateway: () => fakePushGateway,
+  startOfferAlarm: startFakeOfferAlarm,
   shareText: async (sharedText) => fakeDevice.setState({ sharedText }),
   setSystemColorScheme: () => undefined,
 };

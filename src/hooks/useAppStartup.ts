@@ -5,7 +5,7 @@ import { watchConnectivity } from '../services/connectivity';
 import type { Services } from '../services/services';
 import { usePreferencesStore } from '../stores/preferences';
 import { persistQueries } from '../stores/queryPersistence';
-import { restoreSession } from '../stores/sessionLifecycle';
+import { handleAppClose, restoreSession } from '../stores/sessionLifecycle';
 import { FONTS } from '../theme/typography';
 
 /** Loads what the first frame needs, and returns whether it can be drawn. */
@@ -13,6 +13,7 @@ export function useAppStartup(services: Services): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => () => void handleAppClose(services), [services]);
 
   useEffect(() => {
     // After a failed step the app still opens: with system fonts, default settings or signed out.

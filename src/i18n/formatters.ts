@@ -57,8 +57,17 @@ export function createFormatters(locale: Locale): Formatters {
 
 const FORMATTERS = { en: createFormatters('en'), 'pt-BR': createFormatters('pt-BR') };
 
+function resolveLocale(language: string): Locale {
+  return language === 'en' ? 'en' : 'pt-BR';
+}
+
+/** For code outside React. */
+export function getFormatters(): Formatters {
+  return FORMATTERS[resolveLocale(i18n.language)];
+}
+
 export function useLocale(): Locale {
-  return useTranslation().i18n.language === 'en' ? 'en' : 'pt-BR';
+  return resolveLocale(useTranslation().i18n.language);
 }
 
 export function useFormatters(): Formatters {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { OverlayProvider } from '../components/Overlay';
+import { NotificationPressHandler } from '../features/notifications/NotificationPressHandler';
 import { CurrentUserContext, useCurrentUser } from '../hooks/useCurrentUser';
 import { useRealtimeSync } from '../hooks/useRealtimeSync';
 import { useSessionStore } from '../stores/session';
@@ -45,5 +46,10 @@ function SignedInNavigator(): ReactNode {
   const Navigator = NAVIGATORS[useCurrentUser().role];
   useRealtimeSync();
   useSellerLinks();
-  return <Navigator />;
+  return (
+    <>
+      <Navigator />
+      <NotificationPressHandler />
+    </>
+  );
 }

@@ -110,6 +110,8 @@ export interface PlatformServices {
   notifications: LocalNotifications;
   /** `onServerMessage` reports the messages that arrive by socket or in a ping's response. */
   createPushGateway(onServerMessage: MessageSubscriber): PushGateway;
+  /** Rings and vibrates until the returned function is called. */
+  startOfferAlarm(): () => void;
   shareText(text: string): Promise<void>;
   /** Themes what the system draws: the keyboard, share sheet and permission prompts. */
   setSystemColorScheme(preference: ColorScheme | 'system'): void;

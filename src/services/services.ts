@@ -1,8 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { PlatformServices } from '../platform/types';
+import type { PlatformServices, PushGateway } from '../platform/types';
 import { createApiClient, type ApiClient, type ConnectionOptions } from './api/client';
+import { createLocationReporter, type LocationReporter } from './locationReporter';
 import { createQueryClient } from './queryClient';
 import { createServerClock, type ServerClock } from './serverClock';
+import { createServerMessageSubscriber } from './serverMessages';
 import { createSocket, type AppSocket } from './socket';
 
 export interface Services {
@@ -11,6 +13,8 @@ export interface Services {
   socket: AppSocket;
   queryClient: QueryClient;
   serverClock: ServerClock;
+  locationReporter: LocationReporter;
+  pushGateway: PushGateway;
 }
 
 export function createServices(
@@ -18,10 +22,17 @@ export function createServices(
   sessionAccess: Omit<ConnectionOptions, 'apiUrl'>,
 ): Services {
   const connectionOptions = { ...sessionAccess, apiUrl: platform.apiUrl };
+  const api = createApiClient(connectionOptions);
+  const socket = createSocket(connectionOptions);
+  const locationReporter = createLocationReporter(platform.location, api, socket);
+  const onServerMessage = createServerMessageSubscriber(socket, locationReporter);
+
   return {
     platform,
-    api: createApiClient(connectionOptions),
-    socket: createSocket(connectionOptions),
+    api,
+    socket,
+    locationReporter,
+    pushGateway: platform.createPushGateway(onServerMessage),
     queryClient: createQueryClient(),
     serverClock: createServerClock(),
   };

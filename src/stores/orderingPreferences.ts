@@ -10,6 +10,7 @@ interface OrderingPreferences {
   /** Null lists every cylinder size. */
   sizeLabel: string | null;
   paymentMethod: PaymentMethod;
+  isNotificationNoticeDismissed: boolean;
 }
 
 /** The signed-in buyer's last choices. */
@@ -20,6 +21,7 @@ export const useOrderingPreferencesStore = create<OrderingPreferences>()(
       radiusKm: 5,
       sizeLabel: null,
       paymentMethod: 'pix',
+      isNotificationNoticeDismissed: false,
     }),
     {
       name: 'orderingPreferences',

@@ -15,6 +15,7 @@ export async function startSession(
   else await tokenStorage.deleteValue();
 
   useSessionStore.setState({ session, isRemembered });
+  services.pushGateway.register(session.token);
 }
 
 /** Resumes a remembered session without the network. When a read fails, the token stays stored. */
@@ -26,6 +27,7 @@ export async function restoreSession(services: Services): Promise<void> {
   if (Date.parse(session.expiresAt) <= Date.now()) return endSession(services);
 
   useSessionStore.setState({ session, isRemembered: true });
+  services.pushGateway.register(session.token);
   await Promise.all([restoreAccountStores(), restoreQueries(services.queryClient)]);
 }
 
@@ -41,7 +43,20 @@ export async function updateSessionUser(services: Services, user: User): Promise
 /** Removes the account's token and data from memory and from the phone's storage. */
 export async function endSession(services: Services): Promise<void> {
   useSessionStore.setState({ session: null, isRemembered: false });
+  services.pushGateway.register(null);
   services.queryClient.clear();
   resetAccountStores();
-  await Promise.all([services.platform.tokenStorage.deleteValue(), clearAccountStorage()]);
+  await Promise.all([
+    services.platform.tokenStorage.deleteValue(),
+    clearAccountStorage(),
+    services.locationReporter.stopReporting(),
+    services.platform.notifications.dismissAllNotifications(),
+  ]);
+}
+
+/** On Android, the location task and the JavaScript state, token included, outlive a closed app. */
+export async function handleAppClose(services: Services): Promise<void> {
+  const { session, isRemembered } = useSessionStore.getState();
+  if (session && !isRemembered) await endSession(services);
+  else await services.locationReporter.stopReporting();
 }

@@ -7,6 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import type { ScreenProps } from '../../config/routes';
+import { NotificationPermissionNotice } from '../../features/notifications/NotificationPermissionNotice';
 import { useOpenNotification } from '../../features/notifications/useOpenNotification';
 import { QueryContent } from '../../features/screen/QueryContent';
 import { Screen } from '../../features/screen/Screen';
@@ -28,6 +29,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   return (
     <Screen title={t('notifications.title')} action={<MarkAllReadButton />}>
+      <NotificationPermissionNotice className="mx-4 mb-2" />
       <QueryContent query={query} skeleton={<RowsSkeleton rowCount={5} />}>
         {(notifications) =>
           notifications.length > 0 ? (

@@ -12,7 +12,7 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import { SellerArrivalLine } from '../../features/checkout/SellerArrivalLine';
 import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useShareSeller } from '../../hooks/useShareSeller';
 import type { SellerDetail } from '../../services/api/schema';
 
 interface StoreHeaderProps {
@@ -48,15 +48,14 @@ function AvailabilityBadge({ seller }: { seller: SellerDetail }): ReactNode {
 
 function ShareButton({ seller: { name, referralCode } }: { seller: SellerDetail }): ReactNode {
   const { t } = useTranslation();
-  const { apiUrl, shareText } = usePlatform();
+  const shareSeller = useShareSeller();
   if (!referralCode) return null;
 
-  const url = `${apiUrl}/s/${referralCode}`;
   return (
     <IconButton
       icon="share-social-outline"
       label={t('store.share')}
-      onPress={() => void shareText(t('store.shareMessage', { name, code: referralCode, url }))}
+      onPress={() => shareSeller(name, referralCode)}
     />
   );
 }

@@ -1,1 +1,27 @@
-export const offers = {};
+export const offers = {
+  title: 'New order',
+  titleWithAmount: 'New order of {{amount}}',
+  laterOffers: '+{{offerCount}} waiting',
+  bringChange: 'Bring {{amount}} in change',
+  paymentHints: {
+    pix: 'Paid on delivery',
+    cash: 'No change needed',
+    card: 'Bring the card reader',
+  },
+  stock_zero: 'Out of stock',
+  stock_one: '1 in stock',
+  stock_other: '{{count}} in stock',
+  notInCatalog: 'No longer in your catalog',
+  accept: 'Accept',
+  decline: 'Decline',
+  declined: 'Order declined.',
+  expired: 'The order expired without an answer.',
+  cancelled: 'The customer cancelled the order.',
+  updateStock: {
+    title: 'Update stock',
+    shortItem: 'Your catalog has too few for this order. Correct it to accept.',
+    deletedItem: "You deleted an item of this order from your catalog, so you can't accept it.",
+    field: 'How many do you have?',
+    action: 'Save and accept',
+  },
+};

@@ -9,6 +9,12 @@ export const notifications: typeof english = {
   unread: 'Não lido',
   earlier: 'Anteriores',
   justNow: 'agora',
+  channels: { offers: 'Novos pedidos', updates: 'Avisos de pedidos e da conta' },
+  permission: {
+    message: 'Receba um aviso quando o pedido for aceito ou sair para entrega.',
+    action: 'Ativar',
+    dismiss: 'Não precisa',
+  },
   empty: {
     title: 'Nada de novo por aqui',
     message: 'As novidades dos seus pedidos e da sua conta aparecem aqui.',

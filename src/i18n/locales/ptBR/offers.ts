@@ -1,3 +1,25 @@
 import type { offers as english } from '../en/offers';
 
-export const offers: typeof english = {};
+export const offers: typeof english = {
+  title: 'Novo pedido',
+  titleWithAmount: 'Novo pedido de {{amount}}',
+  laterOffers: '+{{offerCount}} na fila',
+  bringChange: 'Leve {{amount}} de troco',
+  paymentHints: { pix: 'Pago na entrega', cash: 'Sem troco', card: 'Leve a maquininha' },
+  stock_zero: 'Sem estoque',
+  stock_one: '1 em estoque',
+  stock_other: '{{count}} em estoque',
+  notInCatalog: 'Fora do seu catálogo',
+  accept: 'Aceitar',
+  decline: 'Recusar',
+  declined: 'Pedido recusado.',
+  expired: 'O pedido expirou sem resposta.',
+  cancelled: 'O cliente cancelou o pedido.',
+  updateStock: {
+    title: 'Atualize o estoque',
+    shortItem: 'Falta estoque para este pedido. Corrija para aceitar.',
+    deletedItem: 'Você excluiu do catálogo um item deste pedido, então não dá para aceitar.',
+    field: 'Quantos você tem?',
+    action: 'Salvar e aceitar',
+  },
+};

@@ -1,0 +1,22 @@
+import type { Order, PingResponse, SellerProfile } from '../../services/api/schema';
+import type { Services } from '../../services/services';
+import { orderKeys, storeOrder } from './orderCache';
+import { SELLER_PROFILE_KEY } from './sellerProfile';
+
+/** Catches the cache up with events that the socket missed. An unchanged response costs no request. */
+export function applyPingResponse(
+  services: Services,
+  { online, activeOrderId, pendingOffers }: PingResponse,
+): void {
+  const { queryClient } = services;
+  if (queryClient.getQueryData<SellerProfile>(SELLER_PROFILE_KEY)?.online !== online) {
+    void queryClient.invalidateQueries({ queryKey: SELLER_PROFILE_KEY });
+  }
+
+  const cachedIds = queryClient.getQueryData<Order[]>(orderKeys.open)?.map(({ id }) => id) ?? [];
+  const openIds = activeOrderId ? [activeOrderId] : pendingOffers.map(({ id }) => id);
+  if (cachedIds.join() === openIds.join()) return;
+
+  pendingOffers.forEach((offer) => storeOrder(services, offer));
+  void queryClient.invalidateQueries({ queryKey: orderKeys.open });
+}

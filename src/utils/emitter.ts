@@ -1,0 +1,16 @@
+export interface Emitter<Value> {
+  /** Adds a listener and returns the function that removes it. */
+  subscribe(listener: (value: Value) => void): () => void;
+  emit(value: Value): void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
