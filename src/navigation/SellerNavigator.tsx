@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { OfferHost } from '../features/offers/OfferHost';
 import { useProofUploader } from '../hooks/queries/unsentProof';
+import { useLocationReporting } from '../hooks/useLocationReporting';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BillScreen } from '../screens/billing/BillScreen';
 import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
@@ -17,16 +19,20 @@ import { renderTabBar } from './TabBar';
 
 export function SellerNavigator(): ReactNode {
   useProofUploader();
+  useLocationReporting();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={SellerTabs} />
-      <Stack.Screen name="CatalogItem" component={CatalogItemScreen} />
-      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      <Stack.Screen name="Delivery" component={DeliveryScreen} />
-      <Stack.Screen name="DeliveryProof" component={DeliveryProofScreen} />
-      <Stack.Screen name="CancelDelivery" component={CancelDeliveryScreen} />
-      {commonScreens}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={SellerTabs} />
+        <Stack.Screen name="CatalogItem" component={CatalogItemScreen} />
+        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+        <Stack.Screen name="Delivery" component={DeliveryScreen} />
+        <Stack.Screen name="DeliveryProof" component={DeliveryProofScreen} />
+        <Stack.Screen name="CancelDelivery" component={CancelDeliveryScreen} />
+        {commonScreens}
+      </Stack.Navigator>
+      <OfferHost />
+    </>
   );
 }
 

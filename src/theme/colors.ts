@@ -1,5 +1,7 @@
 const FIXED_COLORS = {
   star: '#F4B400',
+  /** The icon on the white thumb of the online switch. */
+  online: '#12793F',
   /** Text and icons on a gradient, a photo or the camera preview; the background of a QR code. */
   white: '#FFFFFF',
   /** Behind a photo or the camera preview; the modules of a QR code. */

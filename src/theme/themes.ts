@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export type ColorScheme = 'light' | 'dark';
-export type GradientName = 'header' | 'online' | 'bill';
+export type GradientName = 'header' | 'online' | 'offline' | 'bill';
 
 export interface Theme {
   colorScheme: ColorScheme;
@@ -12,7 +12,11 @@ export interface Theme {
   shadows: Record<'card' | 'floating' | 'primaryButton', Pick<ViewStyle, 'boxShadow'>>;
 }
 
-const FIXED_GRADIENTS = { online: ['#158345', '#0D5F33'], bill: ['#332A1B', '#1C1710'] } as const;
+const FIXED_GRADIENTS = {
+  online: ['#158345', '#0D5F33'],
+  offline: ['#5C564E', '#3A352F'],
+  bill: ['#332A1B', '#1C1710'],
+} as const;
 
 export const THEMES: Record<ColorScheme, Theme> = {
   light: {

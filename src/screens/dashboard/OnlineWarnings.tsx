@@ -1,0 +1,65 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { usePermission } from '../../hooks/queries/permissions';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import type { Position } from '../../platform/types';
+
+// The server stops listing a seller after 2 minutes without a ping.
+const SIGNAL_TIMEOUT_MS = 45_000;
+
+/** What would make an online seller miss orders. */
+export function OnlineWarnings(): ReactNode {
+  const isLocationPermitted = usePermission('location').status === 'granted';
+  return (
+    <>
+      {isLocationPermitted && <NoSignalWarning />}
+      <SilentOffersWarning />
+    </>
+  );
+}
+
+function NoSignalWarning(): ReactNode {
+  const { t } = useTranslation();
+  const position = useOwnPosition();
+  const [stalePosition, setStalePosition] = useState<Position | null>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setStalePosition(position), SIGNAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [position]);
+
+  if (position !== stalePosition) return null;
+  return (
+    <Notice
+      tone="error"
+      icon="navigate"
+      title={t('dashboard.noSignal.title')}
+      message={t('dashboard.noSignal.message')}
+    />
+  );
+}
+
+function SilentOffersWarning(): ReactNode {
+  const { t } = useTranslation();
+  const { status, requestPermission, openSettings } = usePermission('notifications');
+  if (status === undefined || status === 'granted') return null;
+
+  const isBlocked = status === 'blocked';
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off"
+      title={t('dashboard.silentOffers.title')}
+      message={t('dashboard.silentOffers.message')}
+    >
+      <Button
+        label={t(isBlocked ? 'common.openSettings' : 'dashboard.silentOffers.action')}
+        variant="outline"
+        size="small"
+        onPress={isBlocked ? openSettings : requestPermission}
+      />
+    </Notice>
+  );
+}
