@@ -5,6 +5,7 @@ import { ProductTile } from '../../components/ProductTile';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { MAX_STOCK } from '../../hooks/queries/catalog';
+import { formatOrderItem } from '../../utils/orderItems';
 import { joinDetails } from '../../utils/text';
 import type { OfferLine } from './useStockCorrection';
 
@@ -23,7 +24,7 @@ export function OfferLineRow({ line, isEditable, onStockChange }: OfferLineRowPr
       <View accessible className="flex-row items-center gap-3">
         <ProductTile product={item} size={48} isUnavailable={isDeleted} />
         <View className="flex-1">
-          <Text variant="subtitle">{`${item.qty} × ${item.name} ${item.sizeLabel}`}</Text>
+          <Text variant="subtitle">{formatOrderItem(item)}</Text>
           <Text variant="caption" color={isShort || isDeleted ? 'error' : 'textMuted'}>
             {joinDetails(
               t(item.isRefill ? 'common.product.refill' : 'common.product.newContainer'),

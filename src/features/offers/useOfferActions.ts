@@ -22,7 +22,7 @@ export function useOfferActions(orderId: string, correctedItems: CatalogItem[]):
   const decline = useAnswerOffer('decline', () => showToast('info', t('offers.declined')));
   const accept = useAnswerOffer('accept', () => {
     playSuccessHaptic();
-    navigation.navigate('Delivery', { orderId });
+    navigation.navigate('Delivery', { orderId }, { pop: true });
   });
   const isStockRefused = getFailureCode(accept.error) === 'INSUFFICIENT_STOCK';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Divider } from '../../components/Divider';
+import { NotificationPermissionNotice } from '../../features/notifications/NotificationPermissionNotice';
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
@@ -26,6 +27,7 @@ export function OpenOrder({ order }: { order: Order }): ReactNode {
         </>
       )}
       <OrderSummary order={order} />
+      {order.status !== 'on_the_way' && <NotificationPermissionNotice />}
     </MapScreen>
   );
 }
