@@ -1,10 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-
-// The back button, Android's back and iOS's swipe dispatch these.
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 
 /** Asks before the user goes back from unsaved input. After a save, leave with `popTo` or `replace`. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
@@ -12,10 +10,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  useBackInterceptor(hasChanges, setBlockedAction);
 
   if (!blockedAction) return null;
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { ReferralCodeCard } from '../../features/referral/ReferralCodeCard';
 import { QueryContent } from '../../features/screen/QueryContent';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
@@ -12,7 +13,6 @@ import { DaySummaryCard } from './DaySummaryCard';
 import { Greeting } from './Greeting';
 import { LatestDeliveries } from './LatestDeliveries';
 import { OnlineWarnings } from './OnlineWarnings';
-import { ReferralCodeCard } from './ReferralCodeCard';
 import { StockHint } from './StockHint';
 
 export function DashboardScreen(): ReactNode {
