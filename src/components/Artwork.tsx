@@ -6,6 +6,7 @@ const SOURCES = {
   bell: require('../../assets/images/bell.png'),
   camera: require('../../assets/images/camera.png'),
   cancelled: require('../../assets/images/cancelled.png'),
+  car: require('../../assets/images/car.png'),
   connectionError: require('../../assets/images/connection-error.png'),
   delivered: require('../../assets/images/delivered.png'),
   emptyCart: require('../../assets/images/empty-cart.png'),
@@ -24,6 +25,7 @@ const SOURCES = {
   scooter: require('../../assets/images/scooter.png'),
   shield: require('../../assets/images/shield.png'),
   stopwatch: require('../../assets/images/stopwatch.png'),
+  truck: require('../../assets/images/truck.png'),
   underReview: require('../../assets/images/under-review.png'),
   waterJug: require('../../assets/images/water-jug.png'),
 };

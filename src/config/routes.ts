@@ -62,7 +62,9 @@ export type StackParamList = {
   CatalogItem: { catalogItemId?: string; category?: 'gas' | 'water' };
 
   // Verification
+  Onboarding: undefined;
   VerificationStatus: undefined;
+  VerificationReview: { sellerId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

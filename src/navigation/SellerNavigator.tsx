@@ -11,6 +11,9 @@ import { CancelDeliveryScreen } from '../screens/delivery/CancelDeliveryScreen';
 import { DeliveryProofScreen } from '../screens/delivery/DeliveryProofScreen';
 import { DeliveryScreen } from '../screens/delivery/DeliveryScreen';
 import { useDeliveryRestore } from '../screens/delivery/useDeliveryRestore';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useOnboardingRedirect } from '../screens/onboarding/useOnboardingRedirect';
+import { VerificationStatusScreen } from '../screens/onboarding/VerificationStatusScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
 import { commonScreens } from './commonScreens';
@@ -29,6 +32,8 @@ export function SellerNavigator(): ReactNode {
         <Stack.Screen name="Delivery" component={DeliveryScreen} />
         <Stack.Screen name="DeliveryProof" component={DeliveryProofScreen} />
         <Stack.Screen name="CancelDelivery" component={CancelDeliveryScreen} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="VerificationStatus" component={VerificationStatusScreen} />
         {commonScreens}
       </Stack.Navigator>
       <OfferHost />
@@ -37,6 +42,7 @@ export function SellerNavigator(): ReactNode {
 }
 
 function SellerTabs(): ReactNode {
+  useOnboardingRedirect();
   useDeliveryRestore();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>

@@ -1,1 +1,89 @@
-export const reviewer = {};
+export const reviewer = {
+  refresh: 'Check again',
+  verifications: {
+    title: 'Verifications',
+    summary: '{{total}} waiting · oldest first',
+    emptyTitle: 'All caught up',
+    emptyMessage: 'New driver registrations appear here as they arrive.',
+  },
+  unpaidBills: {
+    title: 'Unpaid bills',
+    summary: '{{total}} unpaid · oldest first',
+    emptyTitle: 'Every bill is paid',
+    emptyMessage: 'Bills close on day 1 and stay here until their payment is confirmed.',
+  },
+  waiting: {
+    minute: 'Waiting {{count}} min',
+    hour: 'Waiting {{count}} h',
+    day_one: 'Waiting {{count}} day',
+    day_other: 'Waiting {{count}} days',
+  },
+  review: {
+    title: 'Verification',
+    selfie: 'Selfie',
+    document: 'Document',
+    name: 'Name',
+    cpf: 'CPF',
+    phone: 'Phone',
+    vehicle: 'Vehicle',
+    anpNumber: 'ANP number',
+    sent: 'Sent',
+    notGiven: 'Not given',
+    oneFace: 'One face found',
+    validCpf: 'CPF digits valid',
+    instructions:
+      "These checks don't prove identity. Compare the face, name and CPF with the document.",
+    alreadyApproved: 'Already approved',
+    alreadyApprovedMessage: 'There is nothing left to do here.',
+    alreadyRejected: 'Already rejected',
+    backToQueue: 'Back to the queue',
+  },
+  approval: {
+    action: 'Approve',
+    title: 'Approve {{name}}?',
+    message: "They get a referral code and can go online straight away. You can't undo this.",
+    confirm: 'Approve driver',
+  },
+  rejection: {
+    action: 'Reject',
+    title: 'What needs fixing?',
+    commonReasons: 'Common reasons',
+    reason: 'Reason',
+    placeholder: 'Pick a reason above or write your own',
+    hint: 'The driver reads this and can resubmit.',
+    required: 'Pick a reason or write one',
+    confirm: 'Reject registration',
+  },
+  reasons: {
+    unreadableDocument: {
+      label: 'Unreadable document',
+      text: "We couldn't read your document. Take a sharp photo of the whole front, with no glare.",
+    },
+    invalidDocument: {
+      label: 'Invalid document',
+      text: "We can't accept this document. Send the front of a valid RG or CNH.",
+    },
+    differentPerson: {
+      label: "Selfie doesn't match",
+      text: "Your selfie doesn't match the photo on the document. Take it again with your face uncovered.",
+    },
+    differentData: {
+      label: "Details don't match",
+      text: "The name or CPF you entered doesn't match the document. Check both and resubmit.",
+    },
+  },
+  decided: {
+    approved: '{{name}} is approved and can go online.',
+    rejected: 'Rejected. We sent {{name}} the reason.',
+  },
+  payment: {
+    title: 'Confirm payment',
+    seller: 'Driver',
+    txid: 'PIX txid',
+    reference: 'Payment reference',
+    hint: "The transaction ID on the bank statement. You can't undo a confirmation.",
+    repeatedReference: 'This reference belongs to an earlier payment of this bill.',
+    confirm: 'Mark as paid',
+    confirmed: 'Payment confirmed. We told the driver.',
+  },
+};
