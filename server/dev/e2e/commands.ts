@@ -42,6 +42,10 @@ export const commands = {
     for (const { runJob } of jobs) await runJob(dependencies);
   },
 
+  async getNowMs(): Promise<number> {
+    return clock.getNow().getTime();
+  },
+
   async createAccount(
     dependencies: Dependencies,
     { password, ...profile }: NewAccount,

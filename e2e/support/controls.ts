@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+import { getText } from './texts';
+
+/** The button whose whole name is the text at this i18n key. */
+export function getButton(page: Page, key: string, values = {}) {
+  return page.getByRole('button', { name: getText(key, values), exact: true });
+}
+
+export function getField(page: Page, key: string) {
+  return page.getByRole('textbox', { name: getText(key), exact: true });
+}
+
+export function openTab(page: Page, tabName: string) {
+  return page.getByRole('tab', { name: getText(`common.tabs.${tabName}`) }).click();
+}
