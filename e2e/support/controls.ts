@@ -6,6 +6,10 @@ export function getButton(page: Page, key: string, values = {}) {
   return page.getByRole('button', { name: getText(key, values), exact: true });
 }
 
+export function getHeading(page: Page, textKey: string, values = {}) {
+  return page.getByRole('heading', { name: getText(textKey, values), exact: true });
+}
+
 export function getField(page: Page, key: string) {
   return page.getByRole('textbox', { name: getText(key), exact: true });
 }
