@@ -5,8 +5,8 @@ import { ProductTile } from '../../components/ProductTile';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { MAX_STOCK } from '../../hooks/queries/catalog';
-import { formatOrderItem } from '../../utils/orderItems';
 import { joinDetails } from '../../utils/text';
+import { formatOrderItem } from '../orders/orderItems';
 import type { OfferLine } from './useStockCorrection';
 
 interface OfferLineRowProps {
