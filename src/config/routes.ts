@@ -31,12 +31,22 @@ export type StackParamList = {
   // Signed out
   SignIn: undefined;
   SignUp: { role: 'buyer' | 'seller'; name: string; phone: string; rememberMe: boolean };
+  SignUpPrivacy: { role: 'buyer' | 'seller' };
   ForgotPassword: { email: string; rememberMe: boolean };
   ResetPassword: { email: string; rememberMe: boolean };
 
   // Every role
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Notifications: undefined;
+
+  // Account
+  Profile: undefined;
+  SignInMethods: undefined;
+  ChangePassword: undefined;
+  GasSafety: undefined;
+  Privacy: { role: 'buyer' | 'seller' | 'reviewer' };
+  About: undefined;
+  DeleteAccount: undefined;
 
   // Buyer: choosing a seller
   Store: { sellerId: string };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -10,6 +11,7 @@ export function AuthNavigator(): ReactNode {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="SignUpPrivacy" component={PrivacyScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>

@@ -3,8 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { OverlayProvider } from '../components/Overlay';
 import { NotificationPressHandler } from '../features/notifications/NotificationPressHandler';
+import { useProfileSync } from '../hooks/queries/profile';
 import { CurrentUserContext, useCurrentUser } from '../hooks/useCurrentUser';
 import { useRealtimeSync } from '../hooks/useRealtimeSync';
+import { DeletionPendingScreen } from '../screens/account/DeletionPendingScreen';
+import type { User } from '../services/api/schema';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/ThemeProvider';
 import { AuthNavigator } from './AuthNavigator';
@@ -35,16 +38,26 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <SellerLinkProvider>
         <CurrentUserContext key={user?.id} value={user}>
-          <OverlayProvider>{user ? <SignedInNavigator /> : <AuthNavigator />}</OverlayProvider>
+          <OverlayProvider>
+            <SessionContent user={user} />
+          </OverlayProvider>
         </CurrentUserContext>
       </SellerLinkProvider>
     </NavigationContainer>
   );
 }
 
+function SessionContent({ user }: { user: User | null }): ReactNode {
+  if (!user) return <AuthNavigator />;
+  if (user.deletionRequestedAt)
+    return <DeletionPendingScreen requestedAt={user.deletionRequestedAt} />;
+  return <SignedInNavigator />;
+}
+
 function SignedInNavigator(): ReactNode {
   const Navigator = NAVIGATORS[useCurrentUser().role];
   useRealtimeSync();
+  useProfileSync();
   useSellerLinks();
   return (
     <>

@@ -34,8 +34,7 @@ async function openPasskeyPage(request: AuthRequest, url: string): Promise<AuthS
   });
 
   try {
-    // Without showInRecents, Android closes the page when the user opens a password manager.
-    const result = await request.promptAsync({}, { url, showInRecents: true });
+    const result = await request.promptAsync({}, { url });
     if (result.type !== 'dismiss') return result;
 
     await new Promise((resolve) => setTimeout(resolve, LATE_REDIRECT_TIMEOUT_MS));

@@ -10,9 +10,9 @@ export async function startSession(
   session: Session,
   isRemembered: boolean,
 ): Promise<void> {
-  const { tokenStorage } = services.platform;
-  if (isRemembered) await tokenStorage.writeValue(JSON.stringify(session));
-  else await tokenStorage.deleteValue();
+  // The previous account leaves data behind when its token was unreadable or a response was late.
+  await clearAccountData(services);
+  if (isRemembered) await services.platform.tokenStorage.writeValue(JSON.stringify(session));
 
   useSessionStore.setState({ session, isRemembered });
   services.pushGateway.register(session.token);
@@ -40,18 +40,21 @@ export async function updateSessionUser(services: Services, user: User): Promise
   if (isRemembered) await services.platform.tokenStorage.writeValue(JSON.stringify(updatedSession));
 }
 
-/** Removes the account's token and data from memory and from the phone's storage. */
 export async function endSession(services: Services): Promise<void> {
   useSessionStore.setState({ session: null, isRemembered: false });
   services.pushGateway.register(null);
-  services.queryClient.clear();
-  resetAccountStores();
   await Promise.all([
-    services.platform.tokenStorage.deleteValue(),
-    clearAccountStorage(),
+    clearAccountData(services),
     services.locationReporter.stopReporting(),
     services.platform.notifications.dismissAllNotifications(),
   ]);
+}
+
+/** Removes the account's token and data from memory and from the phone's storage. */
+async function clearAccountData(services: Services): Promise<void> {
+  services.queryClient.clear();
+  resetAccountStores();
+  await Promise.all([services.platform.tokenStorage.deleteValue(), clearAccountStorage()]);
 }
 
 /** On Android, the location task and the JavaScript state, token included, outlive a closed app. */

@@ -1,12 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useLocale } from '../../i18n/formatters';
 import { readData } from '../../services/api/client';
+import { TRANSIENT_CODES } from '../../services/api/errors';
 import type {
   ConfirmPasswordResetInput,
   SignInInput,
   SignUpInput,
 } from '../../services/api/schema';
-import { startSession } from '../../stores/sessionLifecycle';
+import { getToken } from '../../stores/session';
+import { endSession, startSession } from '../../stores/sessionLifecycle';
 import { useServices } from '../useServices';
 
 /** A mutation that starts a session, which replaces the signed-out screens. */
@@ -37,6 +39,19 @@ export function useSignUp(): SessionMutation<SignUpInput> {
       await startSession(services, session, body.rememberMe);
     },
     meta: { handledCodes: ['EMAIL_TAKEN'] },
+  });
+}
+
+/** Signs out on the phone at once. The server then revokes the token and takes a seller offline. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const services = useServices();
+  return useMutation({
+    async mutationFn() {
+      const headers = { Authorization: `Bearer ${getToken()}` };
+      await Promise.all([endSession(services), services.api.POST('/auth/sign-out', { headers })]);
+    },
+    // When the server is unreachable, the token expires and a seller without pings is unlisted.
+    meta: { handledCodes: [...TRANSIENT_CODES, 'UNAUTHENTICATED'] },
   });
 }
 

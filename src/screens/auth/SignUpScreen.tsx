@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { ScreenIntro } from '../../components/ScreenIntro';
+import { TextButton } from '../../components/TextButton';
 import type { ScreenProps } from '../../config/routes';
 import { DiscardGuard } from '../../features/forms/DiscardGuard';
 import { createFieldErrorHandler } from '../../features/forms/fieldErrors';
@@ -97,6 +98,10 @@ export function SignUpScreen({ navigation, route: { params } }: ScreenProps<'Sig
         <RememberMeSwitch
           isOn={params.rememberMe}
           onChange={(rememberMe) => navigation.setParams({ rememberMe })}
+        />
+        <TextButton
+          label={t('auth.signUp.privacy')}
+          onPress={() => navigation.navigate('SignUpPrivacy', { role: params.role })}
         />
       </ScreenScroll>
       <DiscardGuard hasChanges={Boolean(dirtyFields.email || dirtyFields.password)} />

@@ -9,12 +9,14 @@ import { common } from './common';
 import { dashboard } from './dashboard';
 import { delivery } from './delivery';
 import { errors } from './errors';
+import { gasSafety } from './gasSafety';
 import { home } from './home';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { photos } from './photos';
+import { privacy } from './privacy';
 import { rating } from './rating';
 import { referral } from './referral';
 import { reviewer } from './reviewer';
@@ -34,12 +36,14 @@ export const ptBR = {
   dashboard,
   delivery,
   errors,
+  gasSafety,
   home,
   notifications,
   offers,
   onboarding,
   orders,
   photos,
+  privacy,
   rating,
   referral,
   reviewer,
