@@ -55,11 +55,18 @@ describe('layouts', () => {
     ['a title above the header', `Endereços; 2027\n\n${CSV}`],
     ['spaces around cells', CSV.replaceAll(',', ' , ')],
     ['a thousands separator', CSV.replace('1200', '1.200')],
+    ['an English thousands separator', CSV.replace('1200', '"1,200"')],
     ["a state's name", CSV.replace('RS', 'Rio Grande do Sul')],
   ])('reads a file with %s', async (_variant, content) => {
     await importFiles({ 'addresses.csv': content });
 
     expect(await getIndexRows()).toEqual([HOUSE]);
+  });
+
+  it('finds a city whose accents are separate code points', async () => {
+    const [summary] = await importRows('Rua A,1,Sé,São Paulo,SP,-23.55,-46.63'.normalize('NFD'));
+
+    expect(summary.name).toBe('São Paulo');
   });
 
   it('reads a gzip file', async () => {

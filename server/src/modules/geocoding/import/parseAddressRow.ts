@@ -10,6 +10,8 @@ const MAX_LENGTHS = { street: 150, district: 100 };
 const BOUNDS = { lat: { min: -34, max: 6 }, lng: { min: -74, max: -28 } };
 
 const DECIMAL_NUMBER = /^[+-]?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
+// A spreadsheet in another locale writes 1200 as "1,200" or "1 200".
+const DIGIT_GROUP_SEPARATOR = /(?<=\d)[,\s](?=\d{3}\b)/g;
 // "740", "740-A", or a spreadsheet's "740.0".
 const HOUSE_NUMBER = /^(\d{1,9})(?:[ -]?[a-z]|[.,]0{1,2})?$/i;
 
@@ -52,7 +54,7 @@ function parseName(field: keyof typeof MAX_LENGTHS, cell: string): string {
 }
 
 function parseHouseNumber(text: string): number | null {
-  const number = normalizeHouseNumber(text);
+  const number = normalizeHouseNumber(text.replaceAll(DIGIT_GROUP_SEPARATOR, ''));
   if (number === '' || number === NO_HOUSE_NUMBER) return null;
 
   const digits = number.match(HOUSE_NUMBER)?.[1];

@@ -22,16 +22,18 @@ export async function findCorrections(
   db: Database,
   interpretations: Interpretation[],
 ): Promise<Corrections> {
+  // The unfolded spelling is tried too: folding "comunidde" hides that one letter is missing.
   const words = interpretations
     .flatMap((interpretation) => interpretation.streetTerms)
-    .map(({ spelling, prefix }) => ({ spelling, value: prefix ?? '' }))
-    .filter(({ value }) => value.length >= MIN_WORD_LENGTH);
-  const typoKeys = [...new Set(words.flatMap(({ value }) => buildTypoKeys(value)))];
+    .flatMap(({ spelling, prefix }) =>
+      prefix && prefix.length >= MIN_WORD_LENGTH ? [{ spelling, forms: [prefix, spelling] }] : [],
+    );
+  const typoKeys = [...new Set(words.flatMap(({ forms }) => forms.flatMap(buildTypoKeys)))];
   const knownValues = (await getTermsQuery(db).execute({ typoKeys })).map(({ value }) => value);
   return new Map(
-    words.map(({ spelling, value }) => [
+    words.map(({ spelling, forms }) => [
       spelling,
-      knownValues.filter((knownValue) => isOneTypoApart(value, knownValue)),
+      knownValues.filter((value) => forms.some((form) => isOneTypoApart(form, value))),
     ]),
   );
 }

@@ -7,6 +7,9 @@ import type { Match } from './rankCandidates.js';
 // one number are either within SAME_LOCATION_KM of each other or separate streets of one name.
 const MAX_NUMBER_GAP = 300;
 const SAME_LOCATION_KM = 0.6;
+// A typed district this near to the house is taken as a mistake about the district's boundary.
+const ADJACENT_DISTRICT_KM = 1.5;
+const NO_HOUSE_GAP = Number.MAX_SAFE_INTEGER;
 const KNOWN_NUMBER_BONUS = 0.15;
 
 // Parameters: $1 segment ids, $2 the typed number of each.
@@ -31,27 +34,22 @@ export type LocatedMatch = Match & Pick<GeocodingResult, 'precision'>;
 /** Moves each match to its house number, and drops the segments of a street that do not hold it. */
 export async function locateMatches(pool: pg.Pool, matches: Match[]): Promise<LocatedMatch[]> {
   const houses = await findNearestHouses(pool, matches);
-  const houseMatches = removeRedundantSegments(
-    matches.flatMap((match) => {
+  const sortedMatches = matches
+    .map((match) => {
       const house = houses.find(({ segmentId }) => segmentId === match.segmentId);
-      return house ? [{ ...match, ...house }] : [];
-    }),
-  );
-  const streetMatches = matches.filter(
-    (match) => !houseMatches.some(({ streetId }) => streetId === match.streetId),
-  );
+      return { numberGap: NO_HOUSE_GAP, ...match, ...house };
+    })
+    .sort((a, b) => a.numberGap - b.numberGap);
 
-  return [
-    ...houseMatches.map((match): LocatedMatch =>
+  return sortedMatches
+    .filter(
+      (match, index) => !sortedMatches.slice(0, index).some((closer) => isRedundant(match, closer)),
+    )
+    .map((match) =>
       match.numberGap === 0
         ? { ...match, precision: 'house', cost: match.cost - KNOWN_NUMBER_BONUS }
-        : { ...match, precision: 'street' },
-    ),
-    ...streetMatches.map((match): LocatedMatch => ({
-      ...match,
-      precision: match.isStarter ? 'district' : 'street',
-    })),
-  ];
+        : { ...match, precision: match.isStarter ? 'district' : 'street' },
+    );
 }
 
 async function findNearestHouses(pool: pg.Pool, matches: Match[]): Promise<NearestHouse[]> {
@@ -69,16 +67,11 @@ async function findNearestHouses(pool: pg.Pool, matches: Match[]): Promise<Neare
   return rows;
 }
 
-function removeRedundantSegments(matches: (Match & NearestHouse)[]): (Match & NearestHouse)[] {
-  const sortedMatches = matches.toSorted((a, b) => a.numberGap - b.numberGap);
-  return sortedMatches.filter((match, index) =>
-    sortedMatches
-      .slice(0, index)
-      .filter((closer) => closer.streetId === match.streetId)
-      .every(
-        (closer) =>
-          match.numberGap <= MAX_NUMBER_GAP &&
-          calculateDistanceKm(closer, match) > SAME_LOCATION_KM,
-      ),
-  );
+/** `closer` has a known number at least as near to the typed one as `match` has. */
+function isRedundant(match: Match & NearestHouse, closer: Match & NearestHouse): boolean {
+  if (closer.streetId !== match.streetId || closer.numberGap === NO_HOUSE_GAP) return false;
+
+  const distanceKm = calculateDistanceKm(closer, match);
+  if (match.numberGap <= MAX_NUMBER_GAP) return distanceKm <= SAME_LOCATION_KM;
+  return !match.isDistrictNamed || distanceKm <= ADJACENT_DISTRICT_KM;
 }

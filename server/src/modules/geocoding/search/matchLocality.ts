@@ -5,7 +5,7 @@ import type { Corrections } from './corrections.js';
 import { calculateTermCost } from './matchName.js';
 import type { QueryTerm } from './parseQuery.js';
 
-interface LocalityMatch {
+export interface LocalityMatch {
   /** The fraction of the district's name that the query has, from 0 to 1. */
   districtShare: number;
   isCityNamed: boolean;

@@ -2,7 +2,7 @@ import { calculateDistanceKm } from '../../../utils/geo.js';
 import { extractTerms, type TermRole } from '../text/terms.js';
 import type { Candidate } from './candidates.js';
 import type { Corrections } from './corrections.js';
-import { matchLocality } from './matchLocality.js';
+import { matchLocality, type LocalityMatch } from './matchLocality.js';
 import { matchName } from './matchName.js';
 import type { Interpretation } from './parseQuery.js';
 import type { Scope } from './scope.js';
@@ -14,6 +14,7 @@ const UNMATCHED_TERM_COSTS: Record<TermRole, number> = {
   title: 0.45,
   name: 1,
 };
+// Reading "rua joao santana" as a street in Santana must lose to a street of that name.
 const UNSEPARATED_LOCALITY_COST = 0.5;
 const DISTRICT_BONUS = 0.45;
 const CITY_BONUS = 0.45;
@@ -29,6 +30,7 @@ export interface Match extends Candidate {
   cost: number;
   number: string | null;
   matchedWords: string[];
+  isDistrictNamed: boolean;
   /** Every name term of the query is accounted for, in a city that the buyer can mean. */
   isConfident: boolean;
 }
@@ -63,29 +65,37 @@ function scoreCandidate(
 ): Match {
   const name = matchName(streetTerms, extractTerms(candidate.street), corrections);
   const locality = matchLocality([...name.trailingTerms, ...localityTerms], candidate, corrections);
-  const strayTerms = name.trailingTerms.filter((term) => !locality.matchedTerms.includes(term));
-  const unmatchedTerms = [...name.unmatchedTerms, ...strayTerms];
+  const unknownTerms = name.trailingTerms.filter((term) => !locality.matchedTerms.includes(term));
+  const unmatchedTerms = [...name.unmatchedTerms, ...unknownTerms];
   const isInScope = locality.isCityNamed || scope.cityIds.includes(candidate.cityId);
-  const maxDistanceKm = locality.isCityNamed ? NAMED_CITY_DISTANCE_KM : Infinity;
-  const distanceKm = Math.min(calculateDistanceKm(scope.origin, candidate), maxDistanceKm);
 
-  const cost =
-    interpretationCost +
+  const textCost =
     name.cost +
     unmatchedTerms.reduce((sum, term) => sum + UNMATCHED_TERM_COSTS[term.role], 0) +
-    (strayTerms.length < name.trailingTerms.length ? UNSEPARATED_LOCALITY_COST : 0) +
-    (isInScope ? 0 : OUT_OF_SCOPE_COST) +
-    DISTANCE_WEIGHT * Math.log1p(distanceKm / DISTANCE_SCALE_KM);
-  const bonus =
-    DISTRICT_BONUS * locality.districtShare +
-    (locality.isCityNamed ? CITY_BONUS : 0) +
-    PROMINENCE_WEIGHT * Math.log(candidate.districtCount * (1 + candidate.houseCount));
+    (unknownTerms.length < name.trailingTerms.length ? UNSEPARATED_LOCALITY_COST : 0);
+  const locationCost =
+    calculateLocationCost(candidate, locality, scope) + (isInScope ? 0 : OUT_OF_SCOPE_COST);
   const words = name.matchedTerms.filter((term) => term.role !== 'type').map((term) => term.word);
   return {
     ...candidate,
-    cost: cost - bonus,
+    cost: interpretationCost + textCost + locationCost,
     number,
     matchedWords: [...new Set(words)],
+    isDistrictNamed: locality.districtShare === 1,
     isConfident: isInScope && unmatchedTerms.every((term) => term.role !== 'name'),
   };
+}
+
+function calculateLocationCost(
+  candidate: Candidate,
+  { districtShare, isCityNamed }: LocalityMatch,
+  { origin }: Scope,
+): number {
+  const maxDistanceKm = isCityNamed ? NAMED_CITY_DISTANCE_KM : Infinity;
+  const distanceKm = Math.min(calculateDistanceKm(origin, candidate), maxDistanceKm);
+  const bonus =
+    DISTRICT_BONUS * districtShare +
+    (isCityNamed ? CITY_BONUS : 0) +
+    PROMINENCE_WEIGHT * Math.log(candidate.districtCount * (1 + candidate.houseCount));
+  return DISTANCE_WEIGHT * Math.log1p(distanceKm / DISTANCE_SCALE_KM) - bonus;
 }

@@ -19,6 +19,7 @@ beforeAll(async () => {
     `${LIMA_E_SILVA},1200,Cidade Baixa,Porto Alegre,RS,-30.042,-51.218`,
     'Rua General Neto,,Floresta,Porto Alegre,RS,-30.024,-51.209',
     'Rua General João Telles,,Bom Fim,Porto Alegre,RS,-30.032,-51.212',
+    'Rua das Araras,,Partenon,Porto Alegre,RS,-30.071,-51.17',
     'Rua Lima,,Partenon,Porto Alegre,RS,-30.07,-51.17',
     'Rua 24 de Outubro,,Moinhos de Vento,Porto Alegre,RS,-30.026,-51.2',
     'Rua Sete de Setembro,,Centro Histórico,Porto Alegre,RS,-30.029,-51.231',
@@ -49,6 +50,7 @@ describe('street names', () => {
     ['a missing connective', 'av azenha', 'Avenida da Azenha'],
     ['another orthography', 'rua joão teles', 'Rua General João Telles'],
     ['a missing letter', 'av aznha', 'Avenida da Azenha'],
+    ['a missing letter between equal ones', 'rua das arras', 'Rua das Araras'],
     ['an extra letter', 'av azernha', 'Avenida da Azenha'],
     ['a wrong first letter', 'av ozenha', 'Avenida da Azenha'],
     ['transposed letters', 'av aeznha', 'Avenida da Azenha'],
@@ -150,7 +152,7 @@ describe('locality', () => {
     expect(result).toMatchObject({ city: 'Porto Alegre', distanceKm: null });
   });
 
-  it.each(['rua c restinga', 'Rua C, 45, Restinga'])(
+  it.each(['rua c restinga', 'Rua C, 45, Restinga', 'Rua C, 900, Restinga'])(
     'prefers the district in %j',
     async (query) => {
       const [result] = await searchAddresses(query);

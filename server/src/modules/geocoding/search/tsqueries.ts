@@ -1,4 +1,9 @@
-import { buildNameLexeme, buildTermLexeme } from '../text/lexemes.js';
+import {
+  buildAnyCityNamePrefixTsquery,
+  buildAnyCityNameTsquery,
+  buildNameLexeme,
+  buildTermLexeme,
+} from '../text/lexemes.js';
 import { getNameTerms, removeConnectives } from '../text/terms.js';
 import type { Corrections } from './corrections.js';
 import type { Interpretation, QueryTerm } from './parseQuery.js';
@@ -24,10 +29,12 @@ export interface Tsqueries {
 export function buildStrictTsqueries(interpretations: Interpretation[], scope: Scope): Tsqueries {
   const termLists = interpretations.map(({ streetTerms }) => streetTerms);
   const subsets = termLists.flatMap((terms) => selectSubsets(terms, LEADING_SUBSETS));
+  const leadingNames = termLists.flatMap(selectLeadingNames);
   const broadTermLists = termLists.filter((terms) => !isSelective(terms));
   return {
     indexed: [
-      ...termLists.flatMap(buildLeadingNameGroups),
+      ...termLists.filter(isSelective).map((terms) => [buildAnyCityNameTsquery(terms)]),
+      ...leadingNames.map((terms) => scope.cityIds.map((id) => buildNameLexeme(terms, id))),
       ...subsets.map((terms) => buildCityTsqueries(terms, scope)),
     ],
     nearby: broadTermLists.map((terms) => buildCityTsqueries(terms, scope).join(' | ')),
@@ -45,7 +52,8 @@ export function buildRelaxedTsqueries(
   const names = termLists.map(getNameTerms).filter(isSelective);
   return {
     indexed: [
-      ...names.map((terms) => [`${buildNameLexeme(terms)}:*`]),
+      ...names.map((terms) => [buildAnyCityNamePrefixTsquery(terms)]),
+      ...termLists.flatMap(selectLeadingNames).map((terms) => [buildAnyCityNameTsquery(terms)]),
       ...subsets.map((terms) => buildCityTsqueries(terms, scope, corrections)),
     ],
     nearby: [],
@@ -60,11 +68,9 @@ function isSelective(terms: QueryTerm[]): boolean {
   );
 }
 
-/** Matches the streets of any city whose whole name equals the query's first words. */
-function buildLeadingNameGroups(terms: QueryTerm[]): string[][] {
-  return terms.flatMap((term, index) =>
-    term.role === 'type' ? [] : [[buildNameLexeme(terms.slice(0, index + 1))]],
-  );
+/** The query's first word, its first two words, and so on: each may be a street's whole name. */
+function selectLeadingNames(terms: QueryTerm[]): QueryTerm[][] {
+  return terms.flatMap((term, index) => (term.role === 'type' ? [] : [terms.slice(0, index + 1)]));
 }
 
 function selectSubsets(terms: QueryTerm[], subsets: number[][]): QueryTerm[][] {

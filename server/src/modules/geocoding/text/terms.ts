@@ -28,7 +28,7 @@ const termsByWord = new Map<string, Term[]>();
 
 /** The one normaliser of imported names and of queries. */
 export function extractTerms(text: string): Term[] {
-  const terms = (text.match(WORD) ?? []).flatMap(getWordTerms);
+  const terms = (text.normalize().match(WORD) ?? []).flatMap(getWordTerms);
 
   // A type or title after the name has begun is part of it: "Rua João Marques".
   const nameIndex = terms.findIndex((term) => term.role === 'name');
