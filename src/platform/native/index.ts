@@ -7,7 +7,7 @@ import { NativeCameraView } from './NativeCameraView';
 import { NativeMapView } from './NativeMapView';
 import { NativeSheetTextInput } from './NativeSheetTextInput';
 import { nativeNotifications } from './notifications';
-import { nativeOfferAlarm } from './offerAlarm';
+import { startOfferAlarm } from './offerAlarm';
 import { nativePermissions } from './permissions';
 import { createPushGateway } from './pushGateway';
 import { nativeTokenStorage } from './tokenStorage';
@@ -26,7 +26,7 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     files: nativeFiles,
     tokenStorage: nativeTokenStorage,
     notifications: nativeNotifications,
-    offerAlarm: nativeOfferAlarm,
+    startOfferAlarm,
     createPushGateway,
     async shareText(message) {
       await Share.share({ message });
