@@ -4,13 +4,13 @@ import type { Corrections } from './corrections.js';
 import type { QueryTerm } from './parseQuery.js';
 
 const COSTS = {
-  spellingVariant: 0.1,
-  prefix: 0.3,
-  typo: 0.4,
-  initial: 0.9,
-  variantPrefix: 0.5,
-  incompleteName: 0.25,
-  wrongOrder: 0.4,
+  spellingVariant: 0.1, // "teles" for Telles
+  prefix: 0.3, // "ass" for Assis
+  typo: 0.4, // "aznha" for Azenha
+  variantPrefix: 0.5, // "ass" for Azenha
+  initial: 0.9, // "carlos" for the "C." of Manoel C. da Silva
+  incompleteName: 0.25, // "lima" for Lima e Silva
+  wrongOrder: 0.4, // "silva lima" for Lima e Silva
 };
 const OMITTED_TERM_COSTS: Record<TermRole, number> = {
   connective: 0.03,
@@ -21,7 +21,7 @@ const OMITTED_TERM_COSTS: Record<TermRole, number> = {
 // A term that the buyer has not typed yet.
 const REMAINING_TERM_COST = 0.04;
 
-export interface NameMatch {
+interface NameMatch {
   /** Excludes the cost of `unmatchedTerms` and `trailingTerms`. */
   cost: number;
   /** The street's terms that the query matched, in the street's order. */
@@ -76,7 +76,7 @@ export function calculateTermCost(query: QueryTerm, term: Term, corrections: Cor
   }
   if (query.prefix === null) return Infinity;
   if (term.spelling.startsWith(query.spelling)) return COSTS.prefix;
-  // A single letter is not the start of a number: "Rua D" does not match "Rua 2".
+  // Neither "rua d" nor "rua do" is meant as the start of "Rua 2" (dois).
   if (query.spelling.length === 1 || query.role === 'connective') return Infinity;
   if (term.value.startsWith(query.spelling)) return COSTS.prefix;
   if (corrections.get(query.spelling)?.includes(term.value)) return COSTS.typo;

@@ -3,7 +3,7 @@ import { extractTerms, foldSpelling, type Term } from '../text/terms.js';
 
 // These bound the work of one query.
 const MAX_TERM_COUNT = 20;
-const MAX_NUMBER_COUNT = 3;
+const MAX_NUMBER_COUNT = 4;
 // In "Rua Projetada 1, 200" the house is probably 200.
 const SECOND_NUMBER_COST = 0.6;
 

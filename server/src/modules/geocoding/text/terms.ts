@@ -34,7 +34,9 @@ export function extractTerms(text: string): Term[] {
   const nameIndex = terms.findIndex((term) => term.role === 'name');
   return terms.map((term, index) => {
     const isInName = nameIndex !== -1 && index > nameIndex;
-    return isInName && ['type', 'title'].includes(term.role) ? { ...term, role: 'name' } : term;
+    const role = isInName && term.role !== 'connective' ? 'name' : term.role;
+    // Always a copy: callers compare terms by identity, and a word can repeat in a name.
+    return { ...term, role };
   });
 }
 
