@@ -89,6 +89,18 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^/assets/'] }] },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@brazilian-utils/brazilian-utils',
+          message: "Import the function's own subpath: the whole package bundles its data tables.",
+        },
+      ],
+    },
+  },
+  {
     // Playwright's fixtures receive a function named `use`, which is not React's hook.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

@@ -1,4 +1,4 @@
-import { parseCpf } from '@brazilian-utils/brazilian-utils';
+import { parseCpf } from '@brazilian-utils/brazilian-utils/parse-cpf';
 import { formatWithMask, Masks } from 'react-native-mask-input';
 
 /** Formats a complete or half-typed CPF: 123.456.789-09. */

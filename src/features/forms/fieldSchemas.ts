@@ -1,4 +1,4 @@
-import { isValidPhone } from '@brazilian-utils/brazilian-utils';
+import { isValidPhone } from '@brazilian-utils/brazilian-utils/is-valid-phone';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { getPhoneDigits } from '../../utils/phone';

@@ -1,4 +1,4 @@
-import { getStates } from '@brazilian-utils/brazilian-utils';
+import { getStates } from '@brazilian-utils/brazilian-utils/get-states';
 import type { StateCode } from '../../services/api/schema';
 
 const STATES = getStates();
