@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { OfflineBanner } from '../../features/screen/OfflineBanner';
 import { QueryContent } from '../../features/screen/QueryContent';
 import { SellerCardsSkeleton } from '../../features/sellerList/SellerCardsSkeleton';
+import { useQuickOrder } from '../../features/sellerList/useQuickOrder';
 import { useAddresses, useSelectedAddress } from '../../hooks/queries/addresses';
 import { FirstAddressPrompt } from './FirstAddressPrompt';
 import { HomeHeader } from './HomeHeader';
@@ -11,8 +12,17 @@ import { NearbySellers } from './NearbySellers';
 export function HomeScreen(): ReactNode {
   const addressesQuery = useAddresses();
   const address = useSelectedAddress();
-  // The key resets the scroll position and the map when the buyer picks another address.
-  if (address) return <NearbySellers key={address.id} address={address} />;
+  const { openQuickOrder, quickOrderSheet } = useQuickOrder();
+
+  // The key resets the list and the map for another address. An open order stays outside it.
+  if (address) {
+    return (
+      <>
+        <NearbySellers key={address.id} address={address} onOrder={openQuickOrder} />
+        {quickOrderSheet}
+      </>
+    );
+  }
 
   return (
     <View className="flex-1 gap-3 bg-background">

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { ScreenList } from '../../features/screen/ScreenList';
+import type { OrderableSeller } from '../../features/sellerList/sellerBadges';
 import { SellerCard } from '../../features/sellerList/SellerCard';
-import { useQuickOrder } from '../../features/sellerList/useQuickOrder';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { Address, NearbySeller } from '../../services/api/schema';
 import { FloatingBars } from './FloatingBars';
@@ -14,10 +14,14 @@ import { SearchArea } from './SearchArea';
 import { SearchSummary } from './SearchSummary';
 import { useSellerSearch } from './useSellerSearch';
 
-export function NearbySellers({ address }: { address: Address }): ReactNode {
+interface NearbySellersProps {
+  address: Address;
+  onOrder: (seller: OrderableSeller) => void;
+}
+
+export function NearbySellers({ address, onOrder }: NearbySellersProps): ReactNode {
   const { t } = useTranslation();
   const search = useSellerSearch(address);
-  const { openQuickOrder, quickOrderSheet } = useQuickOrder();
   const listRef = useRef<FlashListRef<NearbySeller>>(null);
   const scrollY = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
@@ -52,7 +56,7 @@ export function NearbySellers({ address }: { address: Address }): ReactNode {
             listedSellers={search.sellers}
             sizeLabel={search.sizeLabel}
             isHighlighted={seller.id === highlightedSellerId}
-            onOrder={openQuickOrder}
+            onOrder={onOrder}
           />
         )}
         contentContainerStyle={{ paddingBottom: bottomInset + barsHeight }}
@@ -62,7 +66,6 @@ export function NearbySellers({ address }: { address: Address }): ReactNode {
         onRefresh={search.refreshSellers}
       />
       <FloatingBars query={search.query} onHeightChange={setBarsHeight} />
-      {quickOrderSheet}
     </View>
   );
 }
