@@ -20,6 +20,8 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Android's back button. Defaults to `onCancel`. */
+  onBackPress?: () => void;
   /** Details between the message and the buttons. */
   children?: ReactNode;
 }
@@ -35,11 +37,12 @@ export function ConfirmDialog({
   isLoading,
   onConfirm,
   onCancel,
+  onBackPress = onCancel,
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Overlay label={title} onBackPress={onCancel}>
+    <Overlay label={title} onBackPress={onBackPress}>
       <Animated.View
         entering={FadeIn.duration(DURATIONS_MS.entrance)}
         style={StyleSheet.absoluteFill}
