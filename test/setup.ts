@@ -27,3 +27,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
   useOnListLoad: () => ({ isLoaded: true }),
 }));
+// A sheet warns when its scroll view has no native tag, and Jest's renderer assigns none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
