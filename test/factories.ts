@@ -171,3 +171,20 @@ export function buildNotification(fields = {}) {
     ...fields,
   };
 }
+
+/** A known house number. */
+export function buildGeocodingResult(fields = {}) {
+  return {
+    street: 'Rua General Lima e Silva',
+    number: '740',
+    district: 'Cidade Baixa',
+    city: 'Porto Alegre',
+    state: 'RS',
+    lat: -30.0392,
+    lng: -51.2221,
+    precision: 'house',
+    distanceKm: null,
+    matchedWords: [],
+    ...fields,
+  };
+}

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { eq } from 'drizzle-orm';
 import type { Clock } from '../../src/adapters/clock.js';
 import type { Mailer, MailMessage } from '../../src/adapters/mailer.js';
@@ -10,6 +11,7 @@ import { createUser } from '../../src/modules/accounts/users.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import type { Session } from '../../src/modules/auth/schemas.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
+import { importAddresses } from '../../src/modules/geocoding/import/importAddresses.js';
 
 // Later than any time to which a test advances the clock.
 const SESSION_EXPIRY = new Date('2100-01-01');
@@ -67,6 +69,15 @@ export const commands = {
     profile: typeof sellerProfiles.$inferInsert,
   ): Promise<void> {
     await db.update(sellerProfiles).set(profile).where(eq(sellerProfiles.userId, profile.userId));
+  },
+
+  /**
+   * Imports five model-written addresses of Pelotas. `resetServer` keeps them, so a test that does
+   * not call this must stay out of that city.
+   */
+  async importSampleAddresses({ config }: Dependencies): Promise<void> {
+    const filePath = fileURLToPath(new URL('sample-addresses.csv', import.meta.url));
+    await importAddresses(config.DATABASE_URL, [filePath], () => undefined);
   },
 
   async listSentMail(): Promise<MailMessage[]> {
