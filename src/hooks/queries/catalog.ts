@@ -20,7 +20,7 @@ const CATALOG_KEY = [...OWN_SELLER_KEY, 'catalog'];
 const EDIT_MUTATION_KEY = [...CATALOG_KEY, 'edit'];
 
 /** Stock changes by a difference, so that an edit keeps a decrement made by an order meanwhile. */
-export interface CatalogItemEdit {
+interface CatalogItemEdit {
   itemId: string;
   fields?: Partial<Omit<CatalogItemInput, 'id' | 'version' | 'stock'>>;
   stockDelta?: number;

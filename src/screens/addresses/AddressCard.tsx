@@ -32,8 +32,8 @@ export function AddressCard({ address, isSelected, onSelect }: AddressCardProps)
       >
         <IconTile icon={getAddressIcon(address.label)} tone={isSelected ? 'primary' : 'neutral'} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="subtitle" numberOfLines={1} className="shrink">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="subtitle" className="shrink">
               {address.label}
             </Text>
             {address.isDefault && <Badge tone="success" label={t('addresses.list.default')} />}

@@ -8,8 +8,15 @@ import { NO_HOUSE_NUMBER, type AddressForm } from './useAddressForm';
 
 const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
-export function StreetFields({ form: { control, setFocus } }: { form: AddressForm }): ReactNode {
+interface StreetFieldsProps {
+  form: AddressForm;
+  /** The street was changed and the pin was not. */
+  isPinOutdated: boolean;
+}
+
+export function StreetFields({ form, isPinOutdated }: StreetFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { control, setFocus } = form;
   return (
     <>
       <FormField
@@ -17,6 +24,7 @@ export function StreetFields({ form: { control, setFocus } }: { form: AddressFor
         control={control}
         name="street"
         label={t('addresses.form.street')}
+        hint={isPinOutdated ? t('addresses.form.checkPin') : undefined}
         autoCapitalize="words"
         autoComplete="address-line1"
         onSubmitEditing={() => setFocus('district')}

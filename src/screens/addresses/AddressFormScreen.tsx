@@ -9,6 +9,7 @@ import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useAddresses, useCreateAddress, useUpdateAddress } from '../../hooks/queries/addresses';
 import { useIsConnected } from '../../hooks/useIsConnected';
+import { usePlatform } from '../../platform/PlatformContext';
 import { playSuccessHaptic, showToast } from '../../services/feedback';
 import { DoorFields, StreetFields } from './AddressFields';
 import { DraftPreview } from './DraftPreview';
@@ -26,6 +27,8 @@ const ADDRESS_SCREENS: (keyof StackParamList)[] = [
 export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressForm'>): ReactNode {
   const { t } = useTranslation();
   const { draft, addressId } = route.params;
+  const [initialDraft] = useState(draft);
+  const { MapView } = usePlatform();
   const { data: addresses = [] } = useAddresses();
   const isConnected = useIsConnected();
   const createAddress = useCreateAddress();
@@ -34,9 +37,9 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
   const form = useAddressForm(draft, addresses, editedAddress);
   const [isEditingStreet, setIsEditingStreet] = useState(!draft.street || !draft.district);
 
-  const isPinMoved =
-    editedAddress !== undefined &&
-    (editedAddress.lat !== draft.lat || editedAddress.lng !== draft.lng);
+  const isPinMoved = draft.lat !== initialDraft.lat || draft.lng !== initialDraft.lng;
+  const isStreetReplaced = Boolean(initialDraft.street && form.formState.dirtyFields.street);
+  const isPinOutdated = MapView !== null && isStreetReplaced && !isPinMoved;
   const hasOtherAddresses = addresses.some(({ id }) => id !== addressId);
 
   function openPin(): void {
@@ -79,7 +82,7 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
           onMovePin={openPin}
           onEditStreet={isEditingStreet ? undefined : () => setIsEditingStreet(true)}
         />
-        {isEditingStreet && <StreetFields form={form} />}
+        {isEditingStreet && <StreetFields form={form} isPinOutdated={isPinOutdated} />}
         <DoorFields form={form} />
         <LabelFields form={form} />
         {hasOtherAddresses && <DefaultSwitch form={form} />}

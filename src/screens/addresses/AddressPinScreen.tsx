@@ -7,7 +7,6 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../config/routes';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { useNearestAddress } from '../../hooks/queries/geocoding';
-import type { GeocodingResult } from '../../services/api/schema';
 import { formatLocalityLine, formatStreetLine } from '../../utils/address';
 import type { Coordinates } from '../../utils/geo';
 import { completeDraft } from './addressDraft';
@@ -23,6 +22,7 @@ export function AddressPinScreen({ navigation, route }: ScreenProps<'AddressPin'
   // The street at an approximate position is unrelated to the buyer's address.
   const nearest = mustMovePin ? undefined : nearestQuery.data;
   const draft = completeDraft({ ...initialDraft, ...movedPosition }, nearest);
+  const nearestStreetLine = nearest?.street ? formatStreetLine(nearest) : null;
   const isResolvingStreet = !mustMovePin && !draft.street && nearestQuery.isLoading;
   const unnamedTitle = t(isResolvingStreet ? 'addresses.pin.resolving' : 'addresses.pin.unnamed');
 
@@ -50,16 +50,24 @@ export function AddressPinScreen({ navigation, route }: ScreenProps<'AddressPin'
         />
       }
     >
-      {/* The line counts are fixed, because a taller panel would shift the map under the pin. */}
+      {/* Text that follows the pin has a fixed height, since resizing the panel shifts the map. */}
       <View aria-live="polite">
-        <Text role="heading" variant="title" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={initialDraft.street ? 3 : 1}
+          ellipsizeMode="middle"
+        >
           {draft.street ? formatStreetLine(draft) : unnamedTitle}
         </Text>
         <Text color="textMuted" numberOfLines={1}>
           {formatLocalityLine(draft) || t('addresses.pin.unknownLocality')}
         </Text>
       </View>
-      <PinHint mustMovePin={mustMovePin} nearest={initialDraft.street ? nearest : undefined} />
+      <PinHint
+        mustMovePin={mustMovePin}
+        nearbyStreetLine={nearestStreetLine === formatStreetLine(draft) ? null : nearestStreetLine}
+      />
     </MapScreen>
   );
 }
@@ -67,10 +75,10 @@ export function AddressPinScreen({ navigation, route }: ScreenProps<'AddressPin'
 interface PinHintProps {
   mustMovePin: boolean;
   /** The address under the pin, unless the title already shows it. */
-  nearest: GeocodingResult | undefined;
+  nearbyStreetLine: string | null;
 }
 
-function PinHint({ mustMovePin, nearest }: PinHintProps): ReactNode {
+function PinHint({ mustMovePin, nearbyStreetLine }: PinHintProps): ReactNode {
   const { t } = useTranslation();
   const color = mustMovePin ? 'warning' : 'textMuted';
   const instruction = t(mustMovePin ? 'addresses.pin.approximate' : 'addresses.pin.hint');
@@ -80,11 +88,9 @@ function PinHint({ mustMovePin, nearest }: PinHintProps): ReactNode {
       aria-live="polite"
       className={`min-h-[50px] flex-row items-center gap-2.5 rounded-tile px-3 py-2 ${mustMovePin ? 'bg-warningContainer' : 'bg-surfaceVariant'}`}
     >
-      <Icon name={nearest?.street ? 'location-outline' : 'move'} size={18} color={color} />
-      <Text variant="caption" color={color} className="flex-1">
-        {nearest?.street
-          ? t('addresses.pin.near', { streetLine: formatStreetLine(nearest) })
-          : instruction}
+      <Icon name={nearbyStreetLine ? 'location-outline' : 'move'} size={18} color={color} />
+      <Text variant="caption" color={color} numberOfLines={2} className="flex-1">
+        {nearbyStreetLine ? t('addresses.pin.near', { streetLine: nearbyStreetLine }) : instruction}
       </Text>
     </View>
   );

@@ -22,7 +22,7 @@ export function CenterPin({ label, isLifted }: { label: string; isLifted: boolea
     >
       <View className="absolute -bottom-[3px] h-1.5 w-4 rounded-full bg-outline" />
       <Animated.View style={liftStyle}>
-        <View className="items-center gap-2">
+        <View className="-mb-1 items-center gap-2">
           <View className="rounded-full bg-text px-4 py-2">
             <Text variant="captionStrong" color="surface" className="text-center">
               {label}

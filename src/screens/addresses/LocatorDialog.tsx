@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -16,7 +17,8 @@ export function LocatorDialog({
   onAlternative,
 }: LocatorDialogProps): ReactNode {
   const { t } = useTranslation();
-  if (!prompt) return null;
+  const isFocused = useIsFocused();
+  if (!prompt || !isFocused) return null;
 
   return (
     <ConfirmDialog
@@ -26,6 +28,7 @@ export function LocatorDialog({
       confirmLabel={t(`addresses.location.${prompt}.action`)}
       cancelLabel={alternativeLabel}
       onConfirm={acceptPrompt}
+      onBackPress={dismissPrompt}
       onCancel={() => {
         dismissPrompt();
         onAlternative?.();

@@ -29,6 +29,7 @@ export function PinMap({ position, precision, pinLabel, onMove }: PinMapProps): 
   const { colors } = useTheme();
   const { MapView } = usePlatform();
   const mapRef = useRef<MapHandle>(null);
+  const [initialRegion] = useState(getRegionAround(position, RADIUS_KM_BY_PRECISION[precision]));
   const [hasGesture, setHasGesture] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   const locator = useLocator((phonePosition) => {
@@ -54,7 +55,7 @@ export function PinMap({ position, precision, pinLabel, onMove }: PinMapProps): 
       <MapView
         ref={mapRef}
         label={t('addresses.pin.map')}
-        initialRegion={getRegionAround(position, RADIUS_KM_BY_PRECISION[precision])}
+        initialRegion={initialRegion}
         onUserGesture={handleUserGesture}
         onCameraIdle={handleCameraIdle}
       />

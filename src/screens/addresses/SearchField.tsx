@@ -18,7 +18,7 @@ export function SearchField({ label, text, onChange }: SearchFieldProps): ReactN
     <Touchable
       aria-label={t('addresses.search.clear')}
       onPress={() => onChange('')}
-      className="h-12 w-12 items-center justify-center"
+      className="-ml-5 h-12 w-11 items-center justify-center"
     >
       <Icon name="close-circle" color="textMuted" />
     </Touchable>

@@ -56,20 +56,20 @@ function ResultRow({
         <Icon name={street ? 'location-outline' : 'business-outline'} color="textMuted" />
       </View>
       <View className="flex-1">
-        {street ? (
-          <HighlightedStreet {...result} street={street} />
-        ) : (
-          <Text variant="bodyStrong">{result.city}</Text>
-        )}
+        <View className="flex-row items-baseline gap-2">
+          <Text variant={street ? 'body' : 'bodyStrong'} className="flex-1">
+            {street ? <HighlightedStreet {...result} street={street} /> : result.city}
+          </Text>
+          {distanceKm !== null && (
+            <Text variant="caption" color="textMuted">
+              {formatDistance(distanceKm)}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="textMuted">
           {street ? formatLocalityLine(result) : getStateName(result.state)}
         </Text>
       </View>
-      {distanceKm !== null && (
-        <Text variant="caption" color="textMuted">
-          {formatDistance(distanceKm)}
-        </Text>
-      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { usePermission } from '../../hooks/queries/permissions';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { PermissionStatus } from '../../platform/types';
@@ -24,14 +24,22 @@ export function useLocator(onPosition: (position: Coordinates) => Promise<void> 
   const { requestPermission, openSettings } = usePermission('location');
   const [isLocating, setIsLocating] = useState(false);
   const [prompt, setPrompt] = useState<LocatorPrompt | null>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function readPosition(status: PermissionStatus): Promise<void> {
     if (status !== 'granted') return setPrompt(status);
 
     setIsLocating(true);
     const position = await findCurrentPosition(location);
-    // The buyer may have left the screen while waiting.
-    if (navigation.isFocused()) {
+    // The buyer may have started a search or left the screen while waiting.
+    if (isMounted.current && navigation.isFocused()) {
       if (position) await onPosition({ lat: position.lat, lng: position.lng });
       else setPrompt('unavailable');
     }

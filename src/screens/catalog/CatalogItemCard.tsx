@@ -85,7 +85,7 @@ function ItemSummary({ item }: { item: CatalogItem }): ReactNode {
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="button">{formatMoney(item.priceCents)}</Text>
-          <Icon name="pencil" size={13} color="onPrimaryContainer" />
+          <Icon name="create-outline" size={16} color="onPrimaryContainer" />
         </View>
       </View>
     </Touchable>

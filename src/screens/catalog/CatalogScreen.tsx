@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SectionLabel } from '../../components/SectionLabel';
-import { RowsSkeleton } from '../../components/Skeleton';
 import type { TabScreenProps } from '../../config/routes';
 import { QueryContent } from '../../features/screen/QueryContent';
 import { Screen } from '../../features/screen/Screen';
@@ -12,6 +11,7 @@ import { useCatalog } from '../../hooks/queries/catalog';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import type { Category } from '../../services/api/schema';
 import { CatalogItemCard } from './CatalogItemCard';
+import { CatalogSkeleton } from './CatalogSkeleton';
 import { EmptyCatalog } from './EmptyCatalog';
 
 export function CatalogScreen({ navigation }: TabScreenProps<'Catalog'>): ReactNode {
@@ -34,7 +34,7 @@ export function CatalogScreen({ navigation }: TabScreenProps<'Catalog'>): ReactN
         />
       }
     >
-      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={4} />}>
+      <QueryContent query={query} skeleton={<CatalogSkeleton />}>
         {(items) =>
           items.length > 0 ? (
             <ScreenList

@@ -40,8 +40,8 @@ export const catalog = {
   },
   deletion: {
     action: 'Delete item',
-    title: 'Delete “{{name}}”?',
+    title: 'Delete this item?',
     message:
-      "It will leave your store. Past orders won't change. To hide it for a while, pause it instead.",
+      "{{name}} will leave your store. Past orders won't change. To hide it for a while, pause it instead.",
   },
 };

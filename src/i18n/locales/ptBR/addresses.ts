@@ -23,7 +23,7 @@ export const addresses: typeof english = {
     label: 'Buscar rua e número',
     clear: 'Limpar busca',
     introTitle: 'Onde vamos entregar?',
-    introMessage: 'Digite a rua e o número, como “Av. Ipiranga 1200”.',
+    introMessage: 'Por exemplo: “Av. Ipiranga 1200”.',
     emptyTitle: 'Nenhuma rua encontrada',
     emptyMessage: 'Confira o que digitou ou cadastre o endereço aqui embaixo.',
     resultCount_zero: 'Nenhum resultado',
@@ -47,8 +47,7 @@ export const addresses: typeof english = {
     movePinInstead: 'Marcar no mapa',
     undetermined: {
       title: 'Ache sua porta mais rápido',
-      message:
-        'O Botijá usa sua localização uma vez, para marcar sua porta no mapa. Nada de rastrear você.',
+      message: 'O Botijá usa sua localização uma vez, só para marcar sua porta no mapa.',
       action: 'Permitir localização',
     },
     denied: {
@@ -74,7 +73,7 @@ export const addresses: typeof english = {
     instruction: 'Arraste o mapa até sua porta',
     hint: 'Mova o mapa até o marcador ficar na sua porta',
     approximate: 'Posição aproximada. Mova o mapa até o marcador ficar na sua porta.',
-    near: 'O marcador está perto de {{streetLine}}',
+    near: 'Perto de {{streetLine}}',
     resolving: 'Buscando a rua…',
     unnamed: 'Seu ponto no mapa',
     unknownLocality: 'Você completa os dados a seguir',
@@ -87,6 +86,7 @@ export const addresses: typeof english = {
     movePin: 'Ajustar',
     editStreet: 'Editar rua e cidade',
     street: 'Rua',
+    checkPin: 'É outra rua? Ajuste também o mapa.',
     district: 'Bairro',
     city: 'Cidade',
     state: 'UF',

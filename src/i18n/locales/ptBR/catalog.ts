@@ -43,8 +43,8 @@ export const catalog: typeof english = {
   },
   deletion: {
     action: 'Excluir item',
-    title: 'Excluir “{{name}}”?',
+    title: 'Excluir este item?',
     message:
-      'Ele sai da sua loja. Os pedidos anteriores não mudam. Para esconder por um tempo, é só pausar.',
+      '{{name}} sai da sua loja. Os pedidos anteriores não mudam. Para esconder por um tempo, é só pausar.',
   },
 };
