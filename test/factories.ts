@@ -188,3 +188,7 @@ export function buildGeocodingResult(fields = {}) {
     ...fields,
   };
 }
+
+export function buildPingResponse(fields = {}) {
+  return { online: true, activeOrderId: null, pendingOffers: [], ...fields };
+}

@@ -23,8 +23,8 @@ export function OfferSheet({ offer, laterOfferCount }: OfferSheetProps): ReactNo
   const { lines, correctedItems, setCorrectedStock } = useStockCorrection(offer.items);
   const actions = useOfferActions(offer.id, correctedItems);
   const { isAccepting, isDeclining, isStockRefused } = actions;
-  const hasDeletedItem = lines.some(({ isDeleted }) => isDeleted);
-  const canCorrectStock = isStockRefused && !hasDeletedItem;
+  const refusal = lines.some(({ isDeleted }) => isDeleted) ? 'deletedItem' : 'updateStock';
+  const canCorrectStock = isStockRefused && refusal === 'updateStock';
   useOfferAlarm(!isAccepting && !isDeclining && !isStockRefused);
 
   return (
@@ -37,8 +37,8 @@ export function OfferSheet({ offer, laterOfferCount }: OfferSheetProps): ReactNo
       {isStockRefused ? (
         <Notice
           tone="error"
-          title={t('offers.updateStock.title')}
-          message={t(`offers.updateStock.${hasDeletedItem ? 'deletedItem' : 'shortItem'}`)}
+          title={t(`offers.${refusal}.title`)}
+          message={t(`offers.${refusal}.message`)}
         />
       ) : (
         <OfferTerms offer={offer} />

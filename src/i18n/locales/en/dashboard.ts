@@ -13,8 +13,8 @@ export const dashboard = {
       delivering: 'New orders after this delivery',
       unlisted: "Customers can't see you",
       ready: 'Go online to get orders',
-      blocked: "You can't go online yet",
-      disconnected: 'Connect to the internet to change this',
+      blocked: "You can't go online now",
+      disconnected: 'Waiting for a connection',
     },
   },
   blockers: {

@@ -17,10 +17,10 @@ export const offers = {
   declined: 'Order declined.',
   expired: 'The order expired without an answer.',
   cancelled: 'The customer cancelled the order.',
+  deletedItem: { title: "You can't accept this order", message: 'You deleted one of its items from your catalog.' },
   updateStock: {
     title: 'Update stock',
-    shortItem: 'Your catalog has too few for this order. Correct it to accept.',
-    deletedItem: "You deleted an item of this order from your catalog, so you can't accept it.",
+    message: 'Your catalog has too few for this order. Correct it to accept.',
     field: 'How many do you have?',
     action: 'Save and accept',
   },

@@ -15,8 +15,8 @@ export const dashboard: typeof english = {
       delivering: 'Novos pedidos após a entrega',
       unlisted: 'Os clientes não veem você',
       ready: 'Fique online para vender',
-      blocked: 'Ainda não dá para ficar online',
-      disconnected: 'Conecte-se à internet para mudar',
+      blocked: 'Não dá para ficar online agora',
+      disconnected: 'Aguardando a internet',
     },
   },
   blockers: {

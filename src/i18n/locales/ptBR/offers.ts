@@ -15,10 +15,10 @@ export const offers: typeof english = {
   declined: 'Pedido recusado.',
   expired: 'O pedido expirou sem resposta.',
   cancelled: 'O cliente cancelou o pedido.',
+  deletedItem: { title: 'Não dá para aceitar', message: 'Você excluiu do catálogo um item deste pedido.' },
   updateStock: {
     title: 'Atualize o estoque',
-    shortItem: 'Falta estoque para este pedido. Corrija para aceitar.',
-    deletedItem: 'Você excluiu do catálogo um item deste pedido, então não dá para aceitar.',
+    message: 'Falta estoque para este pedido. Corrija para aceitar.',
     field: 'Quantos você tem?',
     action: 'Salvar e aceitar',
   },
