@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ColorName } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,6 +9,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** Defaults to the label's colour. */
+  iconColor?: ColorName;
   trailingIcon?: IconName;
   /** When set, the chip is one radio button of a group. */
   isSelected?: boolean;
@@ -18,6 +21,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  iconColor,
   trailingIcon,
   isSelected,
   accessibilityLabel,
@@ -37,7 +41,7 @@ export function Chip({
       <View
         className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${colorClasses}`}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
         <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
