@@ -24,3 +24,12 @@ export async function delayRequests(page: Page, pathPattern: RegExp) {
   await interceptRequests(page, pathPattern, (route) => release.then(() => route.fallback()));
   return releaseRequests;
 }
+
+/** Lets the server process the matching POST requests, but fails their responses. */
+export function dropPostResponses(page: Page, pathPattern: RegExp) {
+  return interceptRequests(page, pathPattern, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -16,7 +16,12 @@ export function LineChanges({ line }: { line: CheckedLine }): ReactNode {
   };
 
   return line.changes.map((change) => (
-    <Text key={change} variant="captionStrong" color={line.qty === 0 ? 'error' : 'warning'}>
+    <Text
+      key={change}
+      variant="captionStrong"
+      color={line.qty === 0 ? 'error' : 'warning'}
+      className="w-full"
+    >
       {t(`checkout.lineChanges.${change}`, values)}
     </Text>
   ));

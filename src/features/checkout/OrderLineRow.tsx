@@ -28,15 +28,15 @@ export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowPro
   return (
     <View className="flex-row items-start gap-3">
       <ProductTile product={line.item} size={tileSize} isUnavailable={!isAvailable} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 self-center">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5 self-center">
         <View className="grow basis-[104px]">
           <Text variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
             {formatItemName(line.item)}
           </Text>
-          {isAvailable && children}
-          <LineChanges line={line} />
+          {isAvailable ? children : <LineChanges line={line} />}
         </View>
         <QtyControl {...control} />
+        {isAvailable && <LineChanges line={line} />}
       </View>
     </View>
   );

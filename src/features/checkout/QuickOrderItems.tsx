@@ -84,6 +84,7 @@ export function MoreProductChips({ checkout, onOpenStore }: MoreProductChipsProp
       {water && !hasWater && (
         <Chip
           icon="water"
+          iconColor="info"
           label={t('checkout.sheet.addWater', { price: formatMoney(water.priceCents) })}
           onPress={() => checkout.changeQty(water, 1)}
         />

@@ -8,7 +8,6 @@ import { Icon } from '../../components/Icon';
 import { ProductTile } from '../../components/ProductTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatItemName } from '../../features/checkout/orderLines';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { CatalogItem } from '../../services/api/schema';
@@ -20,20 +19,26 @@ interface ProductCardProps {
   /** The quantity in the cart. */
   qty: number;
   canAdd: boolean;
+  /** Puts the artwork beside the text, for a card that is alone in its row. */
+  isWide: boolean;
   onAdd: () => void;
   onRemove: () => void;
 }
 
 export function ProductCard(props: ProductCardProps): ReactNode {
-  const { item, qty, canAdd } = props;
+  const { item, qty, canAdd, isWide } = props;
   const { formatMoney, formatProductSize } = useFormatters();
-  const tileSize = useIsShortScreen() ? 84 : 104;
+  const tileSize = useIsShortScreen() && !isWide ? 84 : 104;
   const color = canAdd ? 'text' : 'textMuted';
+  const accessibleName = `${item.name}, ${formatProductSize(item)}`;
 
   return (
-    <Card className="grow p-2">
-      <ProductTile product={item} size={tileSize} isUnavailable={!canAdd} />
-      <View className="grow gap-0.5 px-1.5 pt-2">
+    <Card className={`grow p-2 ${isWide ? 'flex-row items-center gap-2' : 'gap-1'}`}>
+      <View className={isWide ? 'w-2/5' : 'w-full'}>
+        <ProductTile product={item} size={tileSize} isUnavailable={!canAdd} />
+        {qty > 0 && <RemoveButton {...props} name={accessibleName} />}
+      </View>
+      <View className={`gap-0.5 pl-1.5 pt-1 ${isWide ? 'flex-1' : 'grow'}`}>
         <Text variant="bodyStrong" color={color}>
           {item.name}
         </Text>
@@ -43,14 +48,13 @@ export function ProductCard(props: ProductCardProps): ReactNode {
           </Text>
           <StockBadge stock={item.stock} />
         </View>
+        <View className="mt-auto flex-row flex-wrap items-center justify-end gap-x-1 pt-1.5">
+          <Text variant="button" color={color} className="grow">
+            {formatMoney(item.priceCents)}
+          </Text>
+          <AddButton {...props} name={accessibleName} />
+        </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-1 pl-1.5 pt-2">
-        <Text variant="button" color={color} className="grow">
-          {formatMoney(item.priceCents)}
-        </Text>
-        <AddButton {...props} />
-      </View>
-      {qty > 0 && <RemoveButton {...props} />}
     </Card>
   );
 }
@@ -62,14 +66,15 @@ function StockBadge({ stock }: { stock: number }): ReactNode {
   return <Badge tone="success" label={t('store.inStock')} />;
 }
 
-function AddButton({ item, qty, canAdd, onAdd }: ProductCardProps): ReactNode {
+interface QtyButtonProps extends ProductCardProps {
+  name: string;
+}
+
+function AddButton({ name, qty, canAdd, onAdd }: QtyButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t(qty > 0 ? 'store.addAnother' : 'store.add', {
-        name: formatItemName(item),
-        qty,
-      })}
+      aria-label={t(qty > 0 ? 'store.addAnother' : 'store.add', { name, qty })}
       disabled={!canAdd}
       onPress={onAdd}
       className={`h-11 w-11 items-center justify-center rounded-full ${canAdd ? 'bg-primary' : 'bg-surfaceVariant'}`}
@@ -82,13 +87,13 @@ function AddButton({ item, qty, canAdd, onAdd }: ProductCardProps): ReactNode {
   );
 }
 
-function RemoveButton({ item, qty, onRemove }: ProductCardProps): ReactNode {
+function RemoveButton({ name, qty, onRemove }: QtyButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t('common.decrease', { name: formatItemName(item) })}
+      aria-label={t('common.decrease', { name })}
       onPress={onRemove}
-      className="absolute right-1.5 top-1.5 p-1.5"
+      className="absolute right-0 top-0 p-1.5"
     >
       <View className="h-8 w-8 items-center justify-center rounded-full bg-surface">
         <Icon name={qty === 1 ? 'trash-outline' : 'remove'} size={16} />

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 
-/** Lays its children out in two columns of equal width. */
+/** Lays its children out in two columns. A last child without a neighbour fills its row. */
 export function ProductGrid({ children }: { children: ReactNode }): ReactNode {
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {Children.map(children, (child) => (
-        <View className="w-1/2 p-1.5">{child}</View>
+        <View className="w-1/2 grow p-1.5">{child}</View>
       ))}
     </View>
   );

@@ -70,18 +70,20 @@ function CategorySection({
   const { t } = useTranslation();
   if (items.length === 0) return null;
 
+  // With every button disabled, a keyboard needs another focus target to scroll the list.
   return (
-    <View className="gap-2.5 pt-2">
+    <View tabIndex={isSellerAvailable ? undefined : 0} className="gap-2.5 pt-2">
       <Text role="heading" variant="title">
         {t(`common.categories.${category}`)}
       </Text>
       <ProductGrid>
-        {items.map((item) => (
+        {items.map((item, index) => (
           <ProductCard
             key={item.id}
             item={item}
             qty={getQty(cart.lines, item)}
             canAdd={isSellerAvailable && item.stock > 0}
+            isWide={index === items.length - 1 && index % 2 === 0}
             onAdd={() => cart.addUnit(item)}
             onRemove={() => cart.removeUnit(item)}
           />

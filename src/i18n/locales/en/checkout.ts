@@ -44,11 +44,11 @@ export const checkout = {
   unavailable: {
     notFound: {
       title: 'This driver is no longer available',
-      message: 'Another driver nearby can bring what you need.',
+      message: 'Pick another driver near you.',
     },
     offline: {
       title: '{{name}} is offline',
-      message: 'Order when they are back, or pick another driver.',
+      message: 'Order later, or pick another driver.',
     },
     busy: {
       title: '{{name}} is on a delivery',

@@ -46,15 +46,15 @@ export const checkout: typeof english = {
   unavailable: {
     notFound: {
       title: 'Este entregador não atende mais',
-      message: 'Outro entregador por perto pode levar o que você precisa.',
+      message: 'Escolha outro entregador perto de você.',
     },
     offline: {
       title: '{{name}} está offline',
-      message: 'Peça quando voltar ou escolha outro entregador.',
+      message: 'Peça mais tarde ou escolha outro entregador.',
     },
     busy: {
       title: '{{name}} está em entrega',
-      message: 'Peça quando terminar ou escolha outro entregador.',
+      message: 'Espere um pouco ou escolha outro entregador.',
     },
     outOfStock: {
       title: '{{name}} ficou sem estoque',

@@ -1,0 +1,69 @@
+import { buildGasItem, buildWaterItem, createBuyer, createOnlineSeller } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import {
+  fillCart,
+  getButtonContaining,
+  getPlaceOrderButton,
+  updateCatalogItem,
+} from '../support/checkout';
+import { getButton, getField, openTab } from '../support/controls';
+import { failRequests } from '../support/network';
+import { expect, test } from '../support/test';
+import { getText, pickSample } from '../support/texts';
+
+test('cart: empty, filled, clearing and no connection', async ({ openApp }) => {
+  const seller = await createOnlineSeller();
+  const page = await openApp(await createBuyer());
+
+  await openTab(page, 'Cart');
+  await captureScreen(page, 'cart-empty');
+
+  await getButton(page, 'cart.empty.action').click();
+  await fillCart(page, seller, [seller.gas, seller.water, seller.water]);
+  await captureScreen(page, 'cart');
+
+  await page.getByRole('radio', { name: getText('common.paymentMethods.cash') }).click();
+  const changeField = getField(page, 'checkout.change.label');
+  await changeField.fill(pickSample('200', '2.000'));
+  await changeField.blur();
+  await page.mouse.wheel(0, 1000);
+  await captureScreen(page, 'cart-cash');
+
+  await getButton(page, 'cart.clear.action').click();
+  await captureScreen(page, 'cart-clear');
+  await getButton(page, 'cart.keep').click();
+
+  await page.context().setOffline(true);
+  await expect(getPlaceOrderButton(page)).toBeDisabled();
+  await captureScreen(page, 'cart-offline');
+
+  await page.context().setOffline(false);
+  await failRequests(page, /^\/orders$/);
+  await getPlaceOrderButton(page).click();
+  await expect(getButtonContaining(page, 'common.tryAgain')).toBeVisible();
+  await captureScreen(page, 'cart-unconfirmed');
+});
+
+test('cart: changed catalog and offline seller', async ({ openApp }) => {
+  const items = [buildGasItem(), buildWaterItem(), buildWaterItem({ sizeLabel: '10 L' })];
+  const seller = await createOnlineSeller({ items });
+  const [gas, water, smallWater] = seller.catalog;
+  const page = await openApp(await createBuyer());
+  await fillCart(page, seller, [gas, water, water, smallWater]);
+
+  await updateCatalogItem(seller, gas, { priceCents: gas.priceCents + 500 });
+  await updateCatalogItem(seller, water, { stock: 1 });
+  await updateCatalogItem(seller, smallWater, { active: false });
+  await getPlaceOrderButton(page).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'cart-changes-dialog');
+
+  await getButton(page, 'checkout.changes.review').click();
+  await captureScreen(page, 'cart-changes');
+
+  await openTab(page, 'Home');
+  await seller.api.PUT('/sellers/me/availability', { body: { online: false } });
+  await openTab(page, 'Cart');
+  await expect(getButton(page, 'checkout.seeOtherSellers')).toBeVisible();
+  await captureScreen(page, 'cart-seller-offline');
+});

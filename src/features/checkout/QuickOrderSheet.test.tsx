@@ -1,0 +1,109 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { mockPlaceOrder, mockSeller, pressButton, waitForTracking } from '../../../test/checkout';
+import {
+  buildAddress,
+  buildCatalogItem,
+  buildNearbySeller,
+  buildOrder,
+} from '../../../test/factories';
+import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { setCart, useCartStore } from '../../stores/cart';
+import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
+
+const gas = buildCatalogItem();
+const largeGas = buildCatalogItem({ id: 'item-2', sizeLabel: '45 kg', priceCents: 44_900 });
+const water = buildCatalogItem({ id: 'item-3', category: 'water', priceCents: 1800 });
+
+beforeEach(() => {
+  mockRoute('GET /sellers/nearby', { items: [buildNearbySeller({ lowestGasItem: gas })] });
+  mockSeller({ catalog: [gas, largeGas, water] });
+});
+
+async function openSheet() {
+  await renderScreen('Home');
+  await pressButton('Order from Carlos Lima');
+}
+
+/** Returns the request's body. */
+async function placeOrder() {
+  const request = mockPlaceOrder();
+  await pressButton(/Place order/);
+  await waitForTracking();
+  return request.mock.lastCall[0].body;
+}
+
+it("orders the card's item without the seller's catalog", async () => {
+  mockRoute('GET /sellers/seller-1', throwNetworkError);
+  await openSheet();
+
+  const { items } = await placeOrder();
+
+  expect(items).toEqual([{ catalogItemId: gas.id, qty: 1 }]);
+});
+
+it('starts from the last payment method', async () => {
+  useOrderingPreferencesStore.setState({ paymentMethod: 'card' });
+
+  await openSheet();
+
+  expect(await screen.findByRole('radio', { name: 'Card' })).toBeChecked();
+});
+
+it('replaces the gas with the size of a chip', async () => {
+  await openSheet();
+
+  await userEvent.press(await screen.findByRole('radio', { name: '45 kg' }));
+
+  expect((await placeOrder()).items).toEqual([{ catalogItemId: largeGas.id, qty: 1 }]);
+});
+
+it('adds water to the gas', async () => {
+  await openSheet();
+
+  await pressButton('Add water · R$18.00');
+
+  expect((await placeOrder()).items).toEqual([
+    { catalogItemId: gas.id, qty: 1 },
+    { catalogItemId: water.id, qty: 1 },
+  ]);
+});
+
+it('leaves the cart unchanged', async () => {
+  const cart = {
+    seller: { id: 'seller-1', name: 'Carlos Lima' },
+    lines: [{ item: water, qty: 2 }],
+  };
+  setCart(cart);
+  await openSheet();
+
+  await placeOrder();
+
+  expect(useCartStore.getState().cart).toEqual(cart);
+});
+
+it("repeats an expired order's address, payment and quantity", async () => {
+  const workAddress = buildAddress({ id: 'address-2', isDefault: false });
+  const payment = { paymentMethod: 'cash', changeForCents: 25_000 };
+  mockRoute('GET /addresses', { items: [buildAddress(), workAddress] });
+  mockRoute(
+    'GET /orders/order-0',
+    buildOrder({
+      id: 'order-0',
+      sellerId: 'seller-0',
+      status: 'expired',
+      addressSnapshot: workAddress,
+      items: [{ ...buildOrder().items[0], qty: 2 }],
+      ...payment,
+    }),
+  );
+  await renderScreen('OrderTracking', { params: { orderId: 'order-0' } });
+
+  await pressButton('Order from Carlos Lima');
+
+  expect(await placeOrder()).toMatchObject({
+    addressId: workAddress.id,
+    items: [{ qty: 2 }],
+    ...payment,
+  });
+});
