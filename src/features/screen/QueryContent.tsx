@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { getFailureText } from '../../services/feedback';
 import { ScreenScroll } from './ScreenScroll';
 
@@ -20,12 +21,14 @@ interface QueryPlaceholderProps<Data> {
 /** The loading, offline or error state of a query that has no data. */
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps<unknown>): ReactNode {
   const { t } = useTranslation();
+  const artworkSize = useIsShortScreen() ? 104 : undefined;
 
   if (query.isPaused) {
     return (
       <EmptyState
         artwork="connectionError"
         tone="info"
+        size={artworkSize}
         title={t('common.offline.title')}
         message={t('common.offline.message')}
       />
@@ -36,6 +39,7 @@ export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps<unkn
       <EmptyState
         artwork="connectionError"
         tone="info"
+        size={artworkSize}
         title={t('common.loadFailed')}
         message={getFailureText(query.error)}
       >
