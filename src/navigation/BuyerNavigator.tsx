@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useOrderHistorySync } from '../hooks/queries/orders';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressCityScreen } from '../screens/addresses/AddressCityScreen';
 import { AddressesScreen } from '../screens/addresses/AddressesScreen';
@@ -40,6 +41,7 @@ export function BuyerNavigator(): ReactNode {
 }
 
 function BuyerTabs(): ReactNode {
+  useOrderHistorySync();
   const cartUnitCount = useCartUnitCount();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { OfferHost } from '../features/offers/OfferHost';
 import { useProofUploader } from '../hooks/queries/unsentProof';
 import { useLocationReporting } from '../hooks/useLocationReporting';
+import { useOrderHistorySync } from '../hooks/queries/orders';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BillScreen } from '../screens/billing/BillScreen';
 import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
@@ -42,6 +43,7 @@ export function SellerNavigator(): ReactNode {
 }
 
 function SellerTabs(): ReactNode {
+  useOrderHistorySync();
   useOnboardingRedirect();
   useDeliveryRestore();
   return (

@@ -52,6 +52,11 @@ export function useOrderHistory(): UseInfiniteQueryResult<Order[]> {
   });
 }
 
+/** Keeps the stored history current, so that it is readable offline before its tab was opened. */
+export function useOrderHistorySync(): void {
+  useOrderHistory();
+}
+
 export function useOrder(orderId: string): UseQueryResult<Order> {
   const services = useServices();
   return useQuery({
