@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { SellerName } from '../../components/SellerName';
 import { useIsConnected } from '../../hooks/useIsConnected';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { NearbySeller } from '../../services/api/schema';
 import { SellerArrivalLine } from '../checkout/SellerArrivalLine';
 import { GasPrice, NoGas } from './GasPrice';
@@ -61,6 +62,7 @@ export const SellerCard = memo(function SellerCard({
 });
 
 function SellerSummary({ seller, badge }: { seller: NearbySeller; badge: ReactNode }): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
       <Avatar name={seller.name} />
@@ -69,7 +71,7 @@ function SellerSummary({ seller, badge }: { seller: NearbySeller; badge: ReactNo
           <SellerName name={seller.name} />
           {badge}
         </View>
-        <SellerArrivalLine seller={seller} />
+        <SellerArrivalLine seller={seller} isCountHidden={isNarrowScreen} />
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import type { RadioListProps } from '../../components/RadioList';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SORT_ORDERS } from './sortSellers';
 import type { SellerSearch } from './useSellerSearch';
 
@@ -14,6 +15,7 @@ const CYLINDER_SIZES = ['13 kg', '5 kg', '8 kg', '20 kg', '45 kg'] as const;
 
 export function ListToolbar({ search }: { search: SellerSearch }): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const count = search.sellers.length;
   const sizeOptions = CYLINDER_SIZES.map((sizeLabel) => ({
     value: sizeLabel,
@@ -23,7 +25,7 @@ export function ListToolbar({ search }: { search: SellerSearch }): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1.5">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isNarrowScreen ? 'bodyStrong' : 'title'}>
         {count > 0 ? t('home.sellerCount', { count }) : t('home.searching')}
       </Text>
       <View className="shrink flex-row gap-1.5">

@@ -35,7 +35,7 @@ export function NearbySellers({ address, onOrder }: NearbySellersProps): ReactNo
   }
 
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1 bg-background" onTouchStart={() => setHighlightedSellerId(undefined)}>
       <CollapsingHomeHeader scrollY={scrollY} />
       <ScreenList
         {...search.gestureHandlers}

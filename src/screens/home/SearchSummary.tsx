@@ -38,7 +38,7 @@ function NoSellers({ search: { address, radiusKm, refreshSellers } }: SearchProp
   return (
     <EmptyState
       artwork="scooter"
-      size={isShortScreen ? 88 : undefined}
+      size={isShortScreen ? 72 : undefined}
       title={t('home.empty.title')}
       message={t('home.empty.message', { radiusKm, label: address.label })}
     >

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-
-const CARD_COUNT = 4;
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export function OrderCardsSkeleton(): ReactNode {
+  const cardCount = useIsShortScreen() ? 2 : 3;
   return (
     <Skeleton>
       <SkeletonBlock className="h-3.5 w-20 rounded-full" />
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
+      {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <View className="flex-row items-center gap-2.5">
             <SkeletonBlock className="h-11 w-11 rounded-input" />

@@ -4,7 +4,6 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { ContactButtons } from '../../features/orders/ContactButtons';
-import { OrderSellerRow } from '../../features/orders/OrderSellerRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { Order } from '../../services/api/schema';
 import { formatLocalityLine, formatStreetLine } from '../../utils/address';
@@ -24,19 +23,18 @@ export function OrderDeliveryCard({ order }: { order: Order }): ReactNode {
 
 function OtherPartyRow({ order: { seller, buyer } }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const { role } = useCurrentUser();
+  const isBuyer = useCurrentUser().role === 'buyer';
+  const party = isBuyer ? seller : buyer;
+  if (!party) return null;
 
-  if (role === 'buyer') {
-    if (seller.name) return <OrderSellerRow seller={seller} />;
-    return <ListRow icon="person" tone="neutral" title={t('common.deletedAccount')} />;
-  }
-  if (!buyer) return null;
+  const vehicle = seller.vehicle !== 'other' && t(`common.vehicles.${seller.vehicle}`);
   return (
     <ListRow
       icon="person"
       tone="info"
-      title={buyer.name}
-      trailing={<ContactButtons phone={buyer.phone} />}
+      title={party.name || t('common.deletedAccount')}
+      subtitle={isBuyer ? joinDetails(vehicle, seller.vehiclePlate) : undefined}
+      trailing={<ContactButtons phone={party.phone} />}
     />
   );
 }

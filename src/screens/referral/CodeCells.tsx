@@ -66,7 +66,7 @@ function Cell({ character, hasCaret, hasError }: CellProps): ReactNode {
   const validBorderClass = hasCaret ? 'border-primary' : 'border-border';
   return (
     <View
-      className={`h-[60px] flex-1 items-center justify-center rounded-input border-2 bg-surface ${hasError ? 'border-error' : validBorderClass}`}
+      className={`h-[60px] flex-1 items-center justify-center rounded-tile border-2 bg-surface ${hasError ? 'border-error' : validBorderClass}`}
     >
       {hasCaret ? (
         <View className="h-6 w-0.5 rounded-full bg-primary" />

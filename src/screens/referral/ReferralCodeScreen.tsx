@@ -66,20 +66,23 @@ export function ReferralCodeScreen({ navigation, route }: ScreenProps<'ReferralC
   );
 }
 
+/** On a short screen the keyboard leaves room only for the message. */
 function Introduction(): ReactNode {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   return (
-    <View className="gap-3 px-3 pb-2">
-      {!isShortScreen && <Illustration artwork="scooter" size={116} />}
-      <View className="gap-1">
-        <Text variant="title" className="text-center">
-          {t('referral.heading')}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {t('referral.message')}
-        </Text>
-      </View>
+    <View className="gap-1 pb-2">
+      {!isShortScreen && (
+        <View className="gap-3">
+          <Illustration artwork="scooter" size={116} />
+          <Text variant="title" className="text-center">
+            {t('referral.heading')}
+          </Text>
+        </View>
+      )}
+      <Text color="textMuted" className="text-center">
+        {t('referral.message')}
+      </Text>
     </View>
   );
 }

@@ -6,7 +6,7 @@ export const home: typeof english = {
     choose: 'Escolha um endereço',
     hint: 'Troca o endereço de entrega',
   },
-  codeField: 'Tem o código de um entregador?',
+  codeField: 'Digitar código do entregador',
   firstAddress: {
     title: 'Onde vamos entregar, {{name}}?',
     message: 'Cadastre seu endereço para ver os entregadores por perto, com preços e avaliações.',
@@ -41,8 +41,8 @@ export const home: typeof english = {
     bestRated: 'Avaliação',
   },
   empty: {
-    title: 'Nenhum entregador por perto',
-    message: 'Ninguém está online em até {{radiusKm}} km agora. A lista se atualiza sozinha.',
+    title: 'Ninguém por perto agora',
+    message: 'Nenhum entregador em até {{radiusKm}} km. A lista se atualiza sozinha.',
   },
   unavailable: {
     allBusy: 'Todos estão fazendo entregas',
@@ -50,7 +50,7 @@ export const home: typeof english = {
     noGasOfSize: 'Ninguém livre tem gás de {{size}}',
     message: 'A lista se atualiza sozinha.',
   },
-  refreshFailed: 'Não deu para atualizar. Lista de {{time}}.',
+  refreshFailed: 'Lista sem atualizar desde {{time}}.',
   activeOrder: {
     title: 'Aguardando {{name}}',
     title_accepted: '{{name}} aceitou o pedido',
