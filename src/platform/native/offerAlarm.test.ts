@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import { startOfferAlarm } from './offerAlarm';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
@@ -33,8 +33,8 @@ it('ends the sound and the vibration when stopped', () => {
   expect(alarm).toEqual({ isLooping: false, isVibrating: false, isReleased: true });
 });
 
-it('plays on a phone in silent mode', () => {
-  startOfferAlarm();
-
-  expect(setAudioModeAsync.mock.lastCall).toMatchObject([{ playsInSilentMode: true }]);
+it('enables playback in silent mode before the first offer, on iOS only', () => {
+  expect(setAudioModeAsync.mock.calls.flat()).toMatchObject(
+    Platform.OS === 'ios' ? [{ playsInSilentMode: true }] : [],
+  );
 });

@@ -1,12 +1,16 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 const SOUNDS = { offer: require('../../../assets/sounds/offer.wav') };
 const VIBRATION_PATTERN_MS = [0, 600, 1400];
 
-export function startOfferAlarm(): () => void {
-  // A seller who is online must hear an offer over music and with the silent switch on.
+// An offer must be heard in silent mode. The call is asynchronous, so it precedes the first offer.
+// Android plays in silent mode by default, and there the call would also turn the speakerphone on.
+if (Platform.OS === 'ios') {
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+}
+
+export function startOfferAlarm(): () => void {
   const player = createAudioPlayer(SOUNDS.offer);
   player.loop = true;
   player.play();
