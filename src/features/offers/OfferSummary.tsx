@@ -43,12 +43,11 @@ export function OfferHeader({ offer, laterOfferCount }: OfferHeaderProps): React
 export function OfferTerms({ offer }: { offer: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatters();
-  const { district, city } = offer.addressSnapshot;
   const changeCents = (offer.changeForCents ?? offer.subtotalCents) - offer.subtotalCents;
 
   return (
     <View className="flex-row gap-2">
-      <StatTile value={formatDistance(offer.distanceKm)} label={district || city} />
+      <StatTile value={formatDistance(offer.distanceKm)} label={offer.addressSnapshot.district} />
       <StatTile
         value={t(`common.paymentMethods.${offer.paymentMethod}`)}
         label={

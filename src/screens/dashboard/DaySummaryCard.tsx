@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { useDaySummary } from '../../hooks/queries/sales';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { SellerProfile } from '../../services/api/schema';
 import { RetryCard } from './RetryCard';
@@ -16,7 +16,7 @@ import { RetryCard } from './RetryCard';
 export function DaySummaryCard({ profile }: { profile: SellerProfile }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRating } = useFormatters();
-  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const { data: summary, isLoading, refetch } = useDaySummary();
 
   if (isLoading) {
@@ -31,14 +31,14 @@ export function DaySummaryCard({ profile }: { profile: SellerProfile }): ReactNo
   const rating = profile.ratingCount > 0 ? formatRating(profile.ratingAvg) : t('common.unrated');
   return (
     <Card className="gap-2 p-4">
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center">
         <View className="flex-1">
           <SectionLabel label={t('dashboard.summary.title')} />
           <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
             {formatMoney(summary.grossCents)}
           </Text>
         </View>
-        <Artwork name="scooter" size={isShortScreen ? 48 : 72} />
+        {!isNarrowScreen && <Artwork name="scooter" size={72} />}
       </View>
       <View className="flex-row gap-2">
         <StatTile

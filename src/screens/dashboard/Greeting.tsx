@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormatters } from '../../i18n/formatters';
 import { getFirstName } from '../../utils/names';
@@ -19,14 +20,16 @@ export function Greeting(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { name } = useCurrentUser();
+  const isNarrowScreen = useIsNarrowScreen();
   const now = new Date(useServerNow(REFRESH_INTERVAL_MS));
+  const date = formatDate(now, 'weekdayAndDate');
 
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={name} />
+      {!isNarrowScreen && <Avatar name={name} />}
       <View className="flex-1">
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {formatDate(now, 'weekdayAndDate')}
+          {date.charAt(0).toUpperCase() + date.slice(1)}
         </Text>
         <Text role="heading" variant="title" numberOfLines={2}>
           {t(`dashboard.greeting.${getDayPeriod(now.getHours())}`, { name: getFirstName(name) })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -62,19 +63,24 @@ function DeliveryCard({ order }: { order: Order }): ReactNode {
 
   return (
     <Card
-      className="px-4 py-3"
+      className="flex-row items-center gap-3 px-4 py-3"
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <ListRow
-        icon="checkmark"
-        tone="success"
-        title={order.addressSnapshot.district}
-        subtitle={joinDetails(
-          formatDateTime(order.deliveredAt),
-          t(`common.paymentMethods.${order.paymentMethod}`),
-        )}
-        trailing={<Text variant="bodyStrong">{formatMoney(order.subtotalCents)}</Text>}
-      />
+      <IconTile icon="checkmark-circle" tone="success" />
+      <View className="flex-1">
+        <View className="flex-row gap-2">
+          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+            {order.addressSnapshot.district}
+          </Text>
+          <Text variant="bodyStrong">{formatMoney(order.subtotalCents)}</Text>
+        </View>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(
+            formatDateTime(order.deliveredAt),
+            t(`common.paymentMethods.${order.paymentMethod}`),
+          )}
+        </Text>
+      </View>
     </Card>
   );
 }

@@ -6,10 +6,11 @@ import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { DURATIONS_MS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const THUMB_TRAVEL = 32;
+const THUMB_TRAVEL = 28;
 
 interface OnlineSwitchProps {
   isOnline: boolean;
@@ -22,6 +23,7 @@ interface OnlineSwitchProps {
 /** The whole card is the switch, so a seller can hit it with gloves on. */
 export function OnlineSwitch({ hint, onChange, ...state }: OnlineSwitchProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { isOnline, isPending, isDisabled } = state;
 
   return (
@@ -33,14 +35,16 @@ export function OnlineSwitch({ hint, onChange, ...state }: OnlineSwitchProps): R
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onChange(!isOnline)}
-      className="min-h-24 flex-row items-center gap-3 overflow-hidden rounded-sheet px-5 py-4"
+      className="min-h-24 flex-row items-center gap-2 overflow-hidden rounded-sheet py-4 pl-5 pr-4"
     >
       <Gradient name={isOnline ? 'online' : 'offline'} />
       <View className="flex-1">
-        <Text variant="headline" color="white">
+        <Text variant={isNarrowScreen ? 'title' : 'headline'} color="white">
           {t(`dashboard.availability.${isOnline ? 'online' : 'offline'}`)}
         </Text>
-        <Text color="white">{hint}</Text>
+        <Text variant={isNarrowScreen ? 'caption' : 'body'} color="white">
+          {hint}
+        </Text>
       </View>
       <SwitchTrack {...state} />
     </Touchable>
@@ -62,7 +66,7 @@ function SwitchTrack({
 
   return (
     <View
-      className={`w-[86px] rounded-full bg-gradientShade p-[5px] ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
+      className={`w-[82px] rounded-full bg-gradientShade p-[5px] ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
     >
       <Animated.View style={thumbStyle}>
         <View className="h-11 w-11 items-center justify-center rounded-full bg-white">

@@ -15,7 +15,7 @@ export const dashboard: typeof english = {
       delivering: 'Novos pedidos após a entrega',
       unlisted: 'Os clientes não veem você',
       ready: 'Fique online para vender',
-      blocked: 'Não dá para ficar online agora',
+      blocked: 'Há uma pendência',
       disconnected: 'Aguardando a internet',
     },
   },
@@ -37,7 +37,7 @@ export const dashboard: typeof english = {
     },
     overdueBill: {
       title: 'Sua fatura está em atraso',
-      message: 'Pague com PIX para voltar a ficar online.',
+      message: 'Pague com PIX para voltar a vender.',
       action: 'Pagar fatura',
     },
     locationNotGranted: {
@@ -66,7 +66,7 @@ export const dashboard: typeof english = {
     action: 'Permitir notificações',
   },
   silentOffers: {
-    title: 'Os pedidos vão chegar sem som',
+    title: 'Pedidos sem aviso sonoro',
     message: 'Sem notificações, você só ouve um pedido com o Botijá na tela.',
     action: 'Ativar notificações',
   },
@@ -91,7 +91,7 @@ export const dashboard: typeof english = {
   },
   referral: {
     title: 'Seu código',
-    hint: 'Quem digita o código cai direto na sua loja',
+    hint: 'Leva o cliente direto até você',
     share: 'Compartilhar seu código',
   },
   latestDeliveries: {

@@ -11,8 +11,8 @@ export const notifications: typeof english = {
   justNow: 'agora',
   channels: { offers: 'Novos pedidos', updates: 'Avisos de pedidos e da conta' },
   permission: {
-    message: 'Receba um aviso quando o pedido for aceito ou sair para entrega.',
-    action: 'Ativar',
+    message: 'Quer um aviso quando o pedido sair para entrega?',
+    action: 'Quero',
     dismiss: 'Não precisa',
   },
   empty: {
