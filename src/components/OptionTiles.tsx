@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
 import { Artwork, type ArtworkName } from './Artwork';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -12,13 +13,14 @@ interface OptionTilesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A row of radio buttons. In a narrow tile the label wraps under its icon. */
+/** A row of radio buttons. On a narrow screen each label is under its icon. */
 export function OptionTiles<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: OptionTilesProps<Value>): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-2">
       {options.map((option) => {
@@ -27,7 +29,8 @@ export function OptionTiles<Value extends string>({
         const colorClasses = isSelected
           ? 'border-primary bg-primaryContainer'
           : 'border-border bg-surface';
-        const layoutClasses = 'icon' in option ? 'flex-row flex-wrap content-center' : 'basis-0';
+        const layoutClasses =
+          'icon' in option && !isNarrowScreen ? 'flex-row flex-wrap content-center' : 'basis-0';
         return (
           <Touchable
             key={option.value}

@@ -5,6 +5,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { DURATIONS_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ScrollToEndContext } from './ScrollToEndContext';
 import { Text } from './Text';
 
 const ANIMATION = { duration: DURATIONS_MS.entrance };
@@ -52,6 +54,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const canClose = onClose !== undefined;
 
@@ -85,10 +88,12 @@ export function Sheet({
           footerComponent={Footer}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View className="gap-3 px-4" style={{ paddingBottom: footerHeight }}>
               {header ?? <TitleRow title={title} subtitle={subtitle} onClose={closeSheet} />}
-              <IsInSheetContext value={true}>{children}</IsInSheetContext>
+              <ScrollToEndContext value={() => scrollRef.current?.scrollToEnd()}>
+                <IsInSheetContext value={true}>{children}</IsInSheetContext>
+              </ScrollToEndContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { ScrollToEndContext } from '../../components/ScrollToEndContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
@@ -19,11 +23,13 @@ interface ScreenScrollProps {
 export function ScreenScroll({ footer, onRefresh, children }: ScreenScrollProps): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + SPACE_BELOW_CARET}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -33,7 +39,9 @@ export function ScreenScroll({ footer, onRefresh, children }: ScreenScrollProps)
           className="grow gap-3 px-4 pt-1"
           style={{ paddingBottom: footer ? SCREEN_MARGIN : bottomInset }}
         >
-          {children}
+          <ScrollToEndContext value={() => scrollRef.current?.scrollToEnd()}>
+            {children}
+          </ScrollToEndContext>
         </View>
       </KeyboardAwareScrollView>
       {Boolean(footer) && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
