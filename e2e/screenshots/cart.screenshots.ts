@@ -26,7 +26,6 @@ test('cart: empty, filled, clearing and no connection', async ({ openApp }) => {
   const changeField = getField(page, 'checkout.change.label');
   await changeField.fill(pickSample('200', '2.000'));
   await changeField.blur();
-  await page.mouse.wheel(0, 1000);
   await captureScreen(page, 'cart-cash');
 
   await getButton(page, 'cart.clear.action').click();

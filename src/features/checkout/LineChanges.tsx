@@ -16,12 +16,7 @@ export function LineChanges({ line }: { line: CheckedLine }): ReactNode {
   };
 
   return line.changes.map((change) => (
-    <Text
-      key={change}
-      variant="captionStrong"
-      color={line.qty === 0 ? 'error' : 'warning'}
-      className="w-full"
-    >
+    <Text key={change} variant="captionStrong" color={line.qty === 0 ? 'error' : 'warning'}>
       {t(`checkout.lineChanges.${change}`, values)}
     </Text>
   ));

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ProductTile } from '../../components/ProductTile';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { LineChanges } from './LineChanges';
 import { formatItemName, getMaxQty, type CheckedLine } from './orderLines';
 import type { Checkout } from './useCheckout';
@@ -21,21 +22,29 @@ interface OrderLineRowProps extends QtyControlProps {
   children: ReactNode;
 }
 
-/** On a narrow phone the stepper wraps under the text. */
+/** On a narrow screen the name has its own line, above the details and the stepper. */
 export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowProps): ReactNode {
   const { line } = control;
   const isAvailable = line.qty > 0;
+  const isNameAbove = useIsNarrowScreen();
+  const name = (
+    <Text variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
+      {formatItemName(line.item)}
+    </Text>
+  );
+
   return (
     <View className="flex-row items-start gap-3">
       <ProductTile product={line.item} size={tileSize} isUnavailable={!isAvailable} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5 self-center">
-        <View className="grow basis-[104px]">
-          <Text variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
-            {formatItemName(line.item)}
-          </Text>
-          {isAvailable ? children : <LineChanges line={line} />}
+      <View className="flex-1 self-center">
+        {isNameAbove && name}
+        <View className="flex-row flex-wrap items-center gap-1">
+          <View className="grow basis-[100px]">
+            {!isNameAbove && name}
+            {isAvailable ? children : <LineChanges line={line} />}
+          </View>
+          <QtyControl {...control} />
         </View>
-        <QtyControl {...control} />
         {isAvailable && <LineChanges line={line} />}
       </View>
     </View>

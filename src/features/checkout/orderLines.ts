@@ -11,8 +11,9 @@ export interface CheckedLine extends OrderLine {
   changes: LineChange[];
 }
 
+/** A no-break space keeps the size's number and unit on one line. */
 export function formatItemName({ name, sizeLabel }: Pick<LineItem, 'name' | 'sizeLabel'>): string {
-  return `${name} ${sizeLabel}`;
+  return `${name} ${sizeLabel.replace(' ', '\u00A0')}`;
 }
 
 export function getMaxQty({ stock }: LineItem): number {

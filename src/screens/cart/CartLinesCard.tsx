@@ -22,7 +22,7 @@ export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
   return (
     <Card className="gap-3 px-4 pb-4 pt-1.5">
       <View className="-mb-2 flex-row items-center gap-3">
-        <SectionLabel label={t('cart.from', { name: seller.name })} className="flex-1" />
+        <SectionLabel label={t('cart.from', { name: seller.name })} className="flex-1 py-2" />
         <TextButton
           label={t('cart.addMore')}
           onPress={() => navigation.navigate('Store', { sellerId: seller.id })}

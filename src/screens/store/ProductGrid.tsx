@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 /** Lays its children out in two columns. A last child without a neighbour fills its row. */
 export function ProductGrid({ children }: { children: ReactNode }): ReactNode {
@@ -15,11 +16,12 @@ export function ProductGrid({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function ProductGridSkeleton(): ReactNode {
+  const cardCount = useIsShortScreen() ? 2 : 4;
   return (
     <Skeleton>
-      <SkeletonBlock className="mt-3 h-6 w-16 rounded-full" />
+      <SkeletonBlock className="h-6 w-16 rounded-full" />
       <ProductGrid>
-        {Array.from({ length: 4 }, (_, index) => (
+        {Array.from({ length: cardCount }, (_, index) => (
           <Card key={index} className="gap-2.5 p-2">
             <SkeletonBlock className="h-[104px] rounded-input" />
             <SkeletonBlock className="ml-1.5 h-4 w-3/4 rounded-full" />

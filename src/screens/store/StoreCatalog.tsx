@@ -72,7 +72,7 @@ function CategorySection({
 
   // With every button disabled, a keyboard needs another focus target to scroll the list.
   return (
-    <View tabIndex={isSellerAvailable ? undefined : 0} className="gap-2.5 pt-2">
+    <View tabIndex={isSellerAvailable ? undefined : 0} className="gap-2.5 pb-1">
       <Text role="heading" variant="title">
         {t(`common.categories.${category}`)}
       </Text>

@@ -14,6 +14,7 @@ import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
 import { useShareSeller } from '../../hooks/useShareSeller';
 import type { SellerDetail } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 interface StoreHeaderProps {
   seller: SellerDetail | undefined;
@@ -23,7 +24,7 @@ interface StoreHeaderProps {
 export function StoreHeader({ seller, isLoading }: StoreHeaderProps): ReactNode {
   const hasCard = seller !== undefined || isLoading;
   return (
-    <View className="z-10">
+    <View className="z-10 pb-2">
       <BrandHeader
         className={`flex-row items-center justify-between ${hasCard ? 'pb-16' : 'pb-4'}`}
       >
@@ -63,12 +64,13 @@ function ShareButton({ seller: { name, referralCode } }: { seller: SellerDetail 
 function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card
       className="flex-row items-center gap-3 p-3.5"
       onPress={() => navigation.navigate('SellerReviews', { sellerId: seller.id })}
     >
-      <Avatar name={seller.name} isLarge />
+      <Avatar name={seller.name} isLarge={!isNarrowScreen} />
       <View className="flex-1">
         <SellerName name={seller.name} />
         <SellerArrivalLine seller={seller} />

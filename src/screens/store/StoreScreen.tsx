@@ -37,7 +37,7 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactNode {
   return (
     <View className="flex-1 bg-background">
       <StoreHeader seller={isNotFound ? undefined : query.data} isLoading={query.isLoading} />
-      <OfflineBanner className="mx-4 mt-3" />
+      <OfflineBanner className="mx-4 mb-2 mt-1" />
       {isNotFound ? (
         <EmptyStore
           artwork="map"

@@ -3,11 +3,11 @@ import type { checkout as english } from '../en/checkout';
 export const checkout: typeof english = {
   placeOrder: 'Fazer pedido',
   orderAgain: 'Pedir de novo',
-  seeOtherSellers: 'Ver outros entregadores',
+  seeOtherSellers: 'Outros entregadores',
   payment: 'Pague na entrega',
   sheet: {
     title: 'Pedir de {{name}}',
-    refill: 'Na troca do seu vazio',
+    refill: 'Na troca do vazio',
     newContainer: 'Vasilhame incluso',
     gasSize: 'Tamanho do botijão',
     addWater: 'Incluir água · {{price}}',

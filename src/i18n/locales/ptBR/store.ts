@@ -11,8 +11,8 @@ export const store: typeof english = {
   inStock: 'Em estoque',
   lowStock: 'Só tem {{stock}}',
   outOfStock: 'Esgotado',
-  viewCart_one: 'Carrinho · {{count}} item',
-  viewCart_other: 'Carrinho · {{count}} itens',
+  viewCart_one: 'Ver carrinho ({{count}})',
+  viewCart_other: 'Ver carrinho ({{count}})',
   limits: {
     qty: 'Dá para pedir até {{max}} unidades de cada item.',
     stock: 'Todo o estoque deste item já está no seu carrinho.',
