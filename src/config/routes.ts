@@ -29,7 +29,7 @@ export type TabParamList = {
 /** The stack screens of every role. Each role's navigator registers its own. */
 export type StackParamList = {
   // Signed out
-  SignIn: undefined;
+  SignIn: { email: string; rememberMe: boolean } | undefined;
   SignUp: { role: 'buyer' | 'seller'; name: string; phone: string; rememberMe: boolean };
   SignUpPrivacy: { role: 'buyer' | 'seller' };
   ForgotPassword: { email: string; rememberMe: boolean };

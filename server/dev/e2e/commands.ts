@@ -7,6 +7,7 @@ import { sessions, type UserRow } from '../../src/db/schema/users.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { jobs } from '../../src/jobs/jobs.js';
+import { suspendUser } from '../../src/modules/accounts/suspension.js';
 import { createUser } from '../../src/modules/accounts/users.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import type { Session } from '../../src/modules/auth/schemas.js';
@@ -79,6 +80,8 @@ export const commands = {
     const filePath = fileURLToPath(new URL('sample-addresses.csv', import.meta.url));
     await importAddresses(config.DATABASE_URL, [filePath], () => undefined);
   },
+
+  suspendUser,
 
   async listSentMail(): Promise<MailMessage[]> {
     return sentMessages;

@@ -10,6 +10,6 @@ export function createFieldErrorHandler<Values extends FieldValues>(
 ): (error: Error) => void {
   return (error) => {
     if (getFailureCode(error) !== code) return;
-    setError(name, { message: getFailureText(error) }, { shouldFocus: true });
+    setError(name, { type: code, message: getFailureText(error) }, { shouldFocus: true });
   };
 }

@@ -13,7 +13,6 @@ export function OfflineBanner({ className = '' }: { className?: string }): React
   const role = useSessionStore((state) => state.session?.user.role);
   if (isConnected) return null;
 
-  const audience = role === 'buyer' || role === 'seller' ? role : 'other';
   return (
     <View
       accessible
@@ -23,7 +22,7 @@ export function OfflineBanner({ className = '' }: { className?: string }): React
     >
       <Icon name="cloud-offline" size={18} color="surface" />
       <Text variant="captionStrong" color="surface" className="flex-1">
-        {t(`common.offlineBanner.${audience}`)}
+        {t(`common.offlineBanner.${role ?? 'signedOut'}`)}
       </Text>
     </View>
   );

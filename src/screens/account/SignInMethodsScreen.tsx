@@ -25,7 +25,7 @@ export function SignInMethodsScreen({ navigation }: ScreenProps<'SignInMethods'>
 
   return (
     <Screen title={t('account.signInMethods.title')}>
-      <ScreenScroll footer={<AddPasskeyButton />} onRefresh={query.refetch}>
+      <ScreenScroll footer={query.data && <AddPasskeyButton />} onRefresh={query.refetch}>
         <SectionLabel label={t('auth.password')} />
         <Card>
           <ListRow

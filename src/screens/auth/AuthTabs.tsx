@@ -28,8 +28,8 @@ export function AuthTabs({ value, onChange }: AuthTabsProps): ReactNode {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab)}
-            className={`min-h-11 flex-1 justify-center rounded-tile ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
-            style={isSelected && [shadows.card, { zIndex: 1 }]}
+            className={`min-h-11 flex-1 justify-center rounded-tile border ${isSelected ? 'border-cardBorder bg-surface' : 'border-surfaceVariant'}`}
+            style={isSelected && shadows.card}
           >
             <Text
               variant="bodyStrong"

@@ -4,16 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../config/routes';
 import { createEmailSchema } from '../../features/forms/fieldSchemas';
-import { Screen } from '../../features/screen/Screen';
-import { ScreenScroll } from '../../features/screen/ScreenScroll';
-import { buildSupportUrl, SupportLink } from '../../features/support/SupportLink';
+import { buildSupportUrl } from '../../features/support/SupportLink';
 import { useRequestResetCode } from '../../hooks/queries/auth';
 import { usePublicConfig } from '../../hooks/queries/publicConfig';
 import { openLink } from '../../services/links';
+import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 
 export function ForgotPasswordScreen({
@@ -24,7 +22,7 @@ export function ForgotPasswordScreen({
   const { data: config } = usePublicConfig();
 
   return (
-    <Screen title={t('auth.reset.title')}>
+    <AuthLayout title={t('auth.reset.request.title')} artwork="padlock">
       {config?.isPasswordResetEnabled === false ? (
         <ResetUnavailable supportContact={config.supportContact} onBack={navigation.goBack} />
       ) : (
@@ -33,7 +31,7 @@ export function ForgotPasswordScreen({
           onSent={(email) => navigation.navigate('ResetPassword', { ...route.params, email })}
         />
       )}
-    </Screen>
+    </AuthLayout>
   );
 }
 
@@ -54,28 +52,21 @@ function CodeRequestForm({ initialEmail, onSent }: CodeRequestFormProps): ReactN
   });
 
   return (
-    <ScreenScroll
-      footer={
-        <Button
-          label={t('auth.reset.request.action')}
-          isLoading={requestCode.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
-      <ScreenIntro
-        artwork="padlock"
-        title={t('auth.reset.request.title')}
-        message={t('auth.reset.request.message')}
-      />
+    <>
+      <Text color="textMuted">{t('auth.reset.request.message')}</Text>
       <EmailField
         control={form.control}
         name="email"
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />
-      <SupportLink />
-    </ScreenScroll>
+      <Button
+        label={t('auth.reset.request.action')}
+        className="mt-1"
+        isLoading={requestCode.isPending}
+        onPress={submitForm}
+      />
+    </>
   );
 }
 
@@ -91,16 +82,20 @@ function ResetUnavailable({ supportContact, onBack }: ResetUnavailableProps): Re
     : t('auth.reset.unavailable.withoutSupport');
 
   return (
-    <ScreenScroll>
-      <EmptyState artwork="padlock" title={t('auth.reset.unavailable.title')} message={message}>
-        {supportContact !== null && (
-          <Button
-            label={t('common.support.action')}
-            onPress={() => openLink(buildSupportUrl(supportContact))}
-          />
-        )}
-        <Button label={t('auth.reset.unavailable.back')} variant="outline" onPress={onBack} />
-      </EmptyState>
-    </ScreenScroll>
+    <>
+      <Text role="heading" variant="subtitle">
+        {t('auth.reset.unavailable.title')}
+      </Text>
+      <Text color="textMuted" className="-mt-2 mb-1">
+        {message}
+      </Text>
+      {supportContact !== null && (
+        <Button
+          label={t('common.support.action')}
+          onPress={() => openLink(buildSupportUrl(supportContact))}
+        />
+      )}
+      <Button label={t('auth.reset.unavailable.back')} variant="outline" onPress={onBack} />
+    </>
   );
 }

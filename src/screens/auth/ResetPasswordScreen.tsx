@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import type { ScreenProps } from '../../config/routes';
 import { DiscardGuard } from '../../features/forms/DiscardGuard';
 import { createFieldErrorHandler } from '../../features/forms/fieldErrors';
 import { createNewPasswordSchema } from '../../features/forms/fieldSchemas';
 import { NewPasswordField } from '../../features/forms/PasswordField';
-import { Screen } from '../../features/screen/Screen';
-import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useRequestResetCode, useResetPassword } from '../../hooks/queries/auth';
 import { showToast } from '../../services/feedback';
+import { AuthLayout } from './AuthLayout';
 
 const CODE_LENGTH = 6;
 
@@ -45,45 +44,36 @@ export function ResetPasswordScreen({
   });
 
   return (
-    <Screen title={t('auth.reset.title')}>
-      <ScreenScroll
-        footer={
-          <Button
-            label={t('auth.reset.confirm.action')}
-            isLoading={resetPassword.isPending}
-            onPress={submitForm}
-          />
-        }
-      >
-        <ScreenIntro
-          artwork="envelope"
-          title={t('auth.reset.confirm.title')}
-          message={t('auth.reset.confirm.message', { email: params.email })}
-        />
-        <FormField
-          control={form.control}
-          name="code"
-          label={t('auth.reset.confirm.code')}
-          hint={t('auth.reset.confirm.codeHint')}
-          icon="keypad-outline"
-          placeholder="000000"
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          returnKeyType="next"
-          submitBehavior="submit"
-          formatOnChange={formatCode}
-          onSubmitEditing={() => form.setFocus('newPassword')}
-        />
-        <NewPasswordField
-          control={form.control}
-          name="newPassword"
-          label={t('auth.newPassword')}
-          onSubmitEditing={() => submitForm()}
-        />
-        <ResendCodeButton email={params.email} />
-      </ScreenScroll>
+    <AuthLayout title={t('auth.reset.confirm.title')} artwork="envelope">
+      <Text color="textMuted">{t('auth.reset.confirm.message', { email: params.email })}</Text>
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('auth.reset.confirm.code')}
+        hint={t('auth.reset.confirm.codeHint')}
+        icon="keypad-outline"
+        placeholder="000000"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        formatOnChange={formatCode}
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        label={t('auth.reset.confirm.action')}
+        isLoading={resetPassword.isPending}
+        onPress={submitForm}
+      />
+      <ResendCodeButton email={params.email} />
       <DiscardGuard hasChanges={form.formState.isDirty} />
-    </Screen>
+    </AuthLayout>
   );
 }
 

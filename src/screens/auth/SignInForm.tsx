@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -11,18 +10,22 @@ import { TextButton } from '../../components/TextButton';
 import { createFieldErrorHandler } from '../../features/forms/fieldErrors';
 import { createEmailSchema, createPasswordSchema } from '../../features/forms/fieldSchemas';
 import { PasswordField } from '../../features/forms/PasswordField';
+import { SupportLink } from '../../features/support/SupportLink';
 import { useSignIn } from '../../hooks/queries/auth';
 import { useStartPasskeySession } from '../../hooks/queries/passkeys';
 import { getFailureCode } from '../../services/api/errors';
 import { EmailField } from './EmailField';
-import { RememberMeSwitch } from './RememberMeSwitch';
+import { RememberMeRow } from './RememberMeRow';
 
 type CredentialsForm = UseFormReturn<{ email: string; password: string }>;
 
-export function useSignInForm(): CredentialsForm {
+export function useSignInForm(initialEmail: string): CredentialsForm {
   const { t } = useTranslation();
   const schema = z.object({ email: createEmailSchema(t), password: createPasswordSchema(t) });
-  return useForm({ resolver: zodResolver(schema), defaultValues: { email: '', password: '' } });
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: initialEmail, password: '' },
+  });
 }
 
 interface SignInFormProps {
@@ -51,7 +54,9 @@ export function SignInForm({ form, rememberMe, onRememberMeChange }: SignInFormP
   return (
     <>
       {getFailureCode(lastAttempt.error) === 'ACCOUNT_SUSPENDED' && (
-        <Notice tone="error" message={t('errors.ACCOUNT_SUSPENDED')} />
+        <Notice tone="error" message={t('errors.ACCOUNT_SUSPENDED')}>
+          <SupportLink />
+        </Notice>
       )}
       <EmailField
         control={form.control}
@@ -67,10 +72,9 @@ export function SignInForm({ form, rememberMe, onRememberMeChange }: SignInFormP
         placeholder={t('auth.passwordPlaceholder')}
         onSubmitEditing={() => submitForm()}
       />
-      <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-2">
-        <RememberMeSwitch isOn={rememberMe} onChange={onRememberMeChange} />
+      <RememberMeRow isOn={rememberMe} onChange={onRememberMeChange}>
         <TextButton label={t('auth.signIn.forgotPassword')} onPress={openPasswordReset} />
-      </View>
+      </RememberMeRow>
       <Button label={t('auth.signIn.action')} isLoading={signIn.isPending} onPress={submitForm} />
       <Button
         label={t('auth.signIn.withPasskey')}

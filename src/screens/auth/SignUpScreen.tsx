@@ -4,20 +4,18 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { ScreenIntro } from '../../components/ScreenIntro';
 import { TextButton } from '../../components/TextButton';
 import type { ScreenProps } from '../../config/routes';
 import { DiscardGuard } from '../../features/forms/DiscardGuard';
 import { createFieldErrorHandler } from '../../features/forms/fieldErrors';
 import { createEmailSchema, createNewPasswordSchema } from '../../features/forms/fieldSchemas';
 import { NewPasswordField } from '../../features/forms/PasswordField';
-import { Screen } from '../../features/screen/Screen';
-import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useSignUp } from '../../hooks/queries/auth';
 import { useStartPasskeySession } from '../../hooks/queries/passkeys';
 import { getFirstName } from '../../utils/names';
+import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
-import { RememberMeSwitch } from './RememberMeSwitch';
+import { RememberMeRow } from './RememberMeRow';
 
 interface NewCredentials {
   /** Set by the button that submits the form. A passkey needs no password. */
@@ -45,7 +43,7 @@ export function SignUpScreen({ navigation, route: { params } }: ScreenProps<'Sig
   const signUp = useSignUp();
   const passkeySignUp = useStartPasskeySession();
   const form = useNewCredentialsForm();
-  const { dirtyFields } = form.formState;
+  const { dirtyFields, errors } = form.formState;
 
   function createAccount({ method, email, password }: NewCredentials): void {
     const onError = createFieldErrorHandler(form.setError, 'email', 'EMAIL_TAKEN');
@@ -59,52 +57,60 @@ export function SignUpScreen({ navigation, route: { params } }: ScreenProps<'Sig
     void form.handleSubmit(createAccount)();
   }
 
+  function openSignIn(): void {
+    const signInParams = { email: form.getValues('email'), rememberMe: params.rememberMe };
+    navigation.reset({ routes: [{ name: 'SignIn', params: signInParams }] });
+  }
+
   return (
-    <Screen title={t('auth.signUp.action')}>
-      <ScreenScroll
-        footer={
-          <Button
-            label={t('auth.signUp.action')}
-            isLoading={signUp.isPending}
-            onPress={() => submitForm('password')}
-          />
-        }
-      >
-        <ScreenIntro
-          artwork={params.role === 'buyer' ? 'gasCylinder' : 'scooter'}
-          title={t('auth.signUp.title', { name: getFirstName(params.name) })}
-          message={t('auth.signUp.message')}
-        />
-        <EmailField
-          control={form.control}
-          name="email"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <NewPasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          onSubmitEditing={() => submitForm('password')}
-        />
-        <Button
-          label={t('auth.signUp.withPasskey')}
-          variant="outline"
-          icon="finger-print"
-          isLoading={passkeySignUp.isPending}
-          onPress={() => submitForm('passkey')}
-        />
-        <RememberMeSwitch
-          isOn={params.rememberMe}
-          onChange={(rememberMe) => navigation.setParams({ rememberMe })}
-        />
+    <AuthLayout
+      title={t('auth.signUp.title', { name: getFirstName(params.name) })}
+      artwork={params.role === 'buyer' ? 'gasCylinder' : 'scooter'}
+      footer={
         <TextButton
           label={t('auth.signUp.privacy')}
           onPress={() => navigation.navigate('SignUpPrivacy', { role: params.role })}
         />
-      </ScreenScroll>
+      }
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      {errors.email?.type === 'EMAIL_TAKEN' && (
+        <Button
+          label={t('auth.signUp.signInInstead')}
+          variant="tonal"
+          size="small"
+          onPress={openSignIn}
+        />
+      )}
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        onSubmitEditing={() => submitForm('password')}
+      />
+      <RememberMeRow
+        isOn={params.rememberMe}
+        onChange={(rememberMe) => navigation.setParams({ rememberMe })}
+      />
+      <Button
+        label={t('auth.signUp.action')}
+        isLoading={signUp.isPending}
+        onPress={() => submitForm('password')}
+      />
+      <Button
+        label={t('auth.signUp.withPasskey')}
+        variant="outline"
+        icon="finger-print"
+        isLoading={passkeySignUp.isPending}
+        onPress={() => submitForm('passkey')}
+      />
       <DiscardGuard hasChanges={Boolean(dirtyFields.email || dirtyFields.password)} />
-    </Screen>
+    </AuthLayout>
   );
 }

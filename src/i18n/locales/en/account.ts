@@ -133,7 +133,7 @@ export const account = {
     pending: {
       title: 'Keep your account?',
       message:
-        'As you asked, we will erase your data on {{date}}. Keep your account to cancel that, or sign out to let it go ahead.',
+        'As you asked, we will erase your data on {{date}}. If you sign out, the deletion goes ahead.',
       keep: 'Keep my account',
     },
   },

@@ -26,14 +26,13 @@ export const auth = {
       seller: { title: 'Seller', description: 'I sell and deliver' },
     },
     title: 'Almost there, {{name}}',
-    message: 'Choose how you will sign in to Botijá.',
+    signInInstead: 'Sign in with this email',
     withPasskey: 'Use a passkey instead',
     privacy: 'How we use your data',
   },
   reset: {
-    title: 'Reset password',
     request: {
-      title: 'It happens to everyone',
+      title: 'Forgot your password?',
       message: "We'll email you a code to choose a new password.",
       action: 'Send code',
     },

@@ -51,7 +51,8 @@ export const common = {
   offlineBanner: {
     buyer: "You're offline. Ordering is paused.",
     seller: 'No connection. Orders are paused.',
-    other: "You're offline. Changes are paused.",
+    reviewer: "You're offline. Changes are paused.",
+    signedOut: "You're offline. Connect to continue.",
   },
   offline: { title: 'No connection', message: 'This will load as soon as you are back online.' },
   loadFailed: "We couldn't load this",

@@ -8,7 +8,7 @@ export const account: typeof english = {
     saved_other: '{{count}} salvos',
   },
   verification: {
-    title: 'Cadastro de entregador',
+    title: 'Meu cadastro',
     draft: 'Ainda não enviado',
     pending_review: 'Em análise',
     approved: 'Aprovado',
@@ -138,7 +138,7 @@ export const account: typeof english = {
     pending: {
       title: 'Quer manter sua conta?',
       message:
-        'Como você pediu, vamos apagar seus dados em {{date}}. Mantenha a conta para cancelar a exclusão ou saia para seguir com ela.',
+        'Como você pediu, vamos apagar seus dados em {{date}}. Se você sair, a exclusão continua agendada.',
       keep: 'Manter minha conta',
     },
   },

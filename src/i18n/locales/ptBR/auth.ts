@@ -14,7 +14,7 @@ export const auth: typeof english = {
   passwordRule: 'Use pelo menos {{min}} caracteres',
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
-  rememberMe: 'Lembrar de mim',
+  rememberMe: 'Lembrar-me',
   signIn: {
     action: 'Entrar',
     withPasskey: 'Usar chave de acesso',
@@ -28,14 +28,13 @@ export const auth: typeof english = {
       seller: { title: 'Entregador', description: 'Quero vender' },
     },
     title: 'Falta pouco, {{name}}',
-    message: 'Escolha como você vai entrar no Botijá.',
+    signInInstead: 'Entrar com este e-mail',
     withPasskey: 'Prefiro chave de acesso',
     privacy: 'Como usamos seus dados',
   },
   reset: {
-    title: 'Redefinir senha',
     request: {
-      title: 'Acontece com todo mundo',
+      title: 'Esqueceu a senha?',
       message: 'Vamos enviar um código por e-mail para você criar outra senha.',
       action: 'Enviar código',
     },

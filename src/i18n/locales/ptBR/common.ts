@@ -53,7 +53,8 @@ export const common: typeof english = {
   offlineBanner: {
     buyer: 'Sem internet. Não dá para pedir agora.',
     seller: 'Sem internet. Os pedidos estão pausados.',
-    other: 'Sem internet. Não dá para salvar agora.',
+    reviewer: 'Sem internet. Não dá para salvar agora.',
+    signedOut: 'Sem internet. Conecte-se para continuar.',
   },
   offline: { title: 'Sem internet', message: 'Vamos carregar assim que a conexão voltar.' },
   loadFailed: 'Não deu para carregar',

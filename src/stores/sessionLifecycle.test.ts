@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fakeDevice } from '../../dev/fakes/fakeDevice';
+import { fakePlatform } from '../../dev/fakes/fakePlatform';
+import { buildAddress, buildSession, buildUser } from '../../test/factories';
+import { API_URL } from '../../test/fakeApi';
+import { PERSISTED_QUERY } from '../services/queryClient';
+import { createServices } from '../services/services';
+import { useOrderingPreferencesStore } from './orderingPreferences';
+import { persistQueries } from './queryPersistence';
+import { getToken, useSessionStore } from './session';
+import { endSession, restoreSession, startSession, updateSessionUser } from './sessionLifecycle';
+
+jest.useFakeTimers();
+
+const services = createServices({ ...fakePlatform, apiUrl: API_URL }, { getToken });
+
+afterEach(() => endSession(services));
+
+/** Changes the user, a persisted store and a persisted query. */
+async function changeAccountData() {
+  const stopPersisting = persistQueries(services.queryClient);
+  await updateSessionUser(services, buildUser({ name: 'Ana Lima' }));
+  useOrderingPreferencesStore.setState({ radiusKm: 9 });
+  await services.queryClient.fetchQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['addresses'],
+    queryFn: () => [buildAddress()],
+  });
+  await jest.runAllTimersAsync();
+  stopPersisting();
+}
+
+async function readStorage() {
+  return { token: fakeDevice.getState().storedToken, keys: await AsyncStorage.getAllKeys() };
+}
+
+it('stores the token and data of an account with "Remember me" on', async () => {
+  await startSession(services, buildSession(), true);
+
+  await changeAccountData();
+
+  expect(await readStorage()).toEqual({
+    token: expect.stringContaining('Ana Lima'),
+    keys: ['account:buyer-1:orderingPreferences', 'account:buyer-1:queries'],
+  });
+});
+
+it('stores nothing of an account with "Remember me" off', async () => {
+  await startSession(services, buildSession(), false);
+
+  await changeAccountData();
+
+  expect(await readStorage()).toEqual({ token: null, keys: [] });
+});
+
+it('removes everything stored when the session ends', async () => {
+  await startSession(services, buildSession(), true);
+  await changeAccountData();
+
+  await endSession(services);
+
+  expect(await readStorage()).toEqual({ token: null, keys: [] });
+});
+
+it("drops a previous account's late response when a session starts", async () => {
+  services.queryClient.setQueryData(['addresses'], [buildAddress()]);
+
+  await startSession(services, buildSession(buildUser({ id: 'buyer-2' })), true);
+
+  expect(services.queryClient.getQueryData(['addresses'])).toBeUndefined();
+});
+
+it("ignores an update of another account's user", async () => {
+  await startSession(services, buildSession(buildUser({ id: 'buyer-2' })), true);
+
+  await updateSessionUser(services, buildUser({ id: 'buyer-1' }));
+
+  expect(useSessionStore.getState().session.user.id).toBe('buyer-2');
+});
+
+it('does not resume an expired session', async () => {
+  const session = { ...buildSession(), expiresAt: '2020-01-01T00:00:00.000Z' };
+  fakeDevice.setState({ storedToken: JSON.stringify(session) });
+
+  await restoreSession(services);
+
+  expect(getToken()).toBeNull();
+});
