@@ -1,0 +1,84 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { buildSellerUser } from '../../../test/factories';
+import { mockRoute } from '../../../test/fakeApi';
+import { emitServerEvent } from '../../../test/fakeSocket';
+import { buildCancelledOrder, buildOnTheWayOrder } from '../../../test/orderFactories';
+import { renderScreen } from '../../../test/renderScreen';
+
+async function renderDelivery(fields = {}) {
+  mockRoute('GET /orders/order-1', buildOnTheWayOrder(fields));
+  await renderScreen('Delivery', { params: { orderId: 'order-1' }, user: buildSellerUser() });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('reopens the active delivery at start-up', async () => {
+  mockRoute('GET /orders', { items: [buildOnTheWayOrder()] });
+  mockRoute('GET /orders/order-1', buildOnTheWayOrder());
+
+  await renderScreen('Today', { user: buildSellerUser() });
+
+  expect(await screen.findByRole('button', { name: 'Problem?' })).toBeOnTheScreen();
+});
+
+it('offers "Delivered" after the pickup', async () => {
+  mockRoute('POST /orders/order-1/pickup', buildOnTheWayOrder());
+  await renderDelivery({ status: 'accepted', version: 2 });
+
+  await pressButton('Picked up / On the way');
+
+  expect(await screen.findByRole('button', { name: 'Delivered' })).toBeOnTheScreen();
+});
+
+it('calculates the change for a cash payment', async () => {
+  await renderDelivery({ paymentMethod: 'cash', subtotalCents: 15_100, changeForCents: 20_000 });
+
+  expect(await screen.findByText('R$49.00')).toBeOnTheScreen();
+});
+
+it('requires a note to cancel for another reason', async () => {
+  await renderDelivery();
+  await pressButton('Problem?');
+  await pressButton("I can't deliver this");
+  await userEvent.press(await screen.findByRole('radio', { name: 'Another reason' }));
+
+  await pressButton('Cancel this delivery');
+
+  expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+});
+
+it('leaves the camera when the buyer cancels', async () => {
+  await renderDelivery();
+  await pressButton('Delivered');
+  const order = buildCancelledOrder({ cancelledBy: 'buyer', cancelReason: 'seller_unresponsive' });
+
+  act(() => emitServerEvent('order:update', order));
+
+  expect(await screen.findByText('The customer cancelled after a long wait')).toBeOnTheScreen();
+});
+
+describe('background location', () => {
+  beforeEach(() => fakeDevice.setState({ permissions: { location: 'granted' } }));
+
+  it('is requested after the explanation', async () => {
+    await renderDelivery();
+
+    await pressButton('Continue');
+
+    await waitFor(() =>
+      expect(fakeDevice.getState().permissions.backgroundLocation).toBe('granted'),
+    );
+  });
+
+  it('does not block the delivery when refused', async () => {
+    fakeDevice.setState({ promptAnswer: 'denied' });
+    await renderDelivery();
+
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('button', { name: 'Delivered' })).toBeEnabled();
+  });
+});
