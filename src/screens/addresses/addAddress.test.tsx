@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildAddress, buildGeocodingResult } from '../../../test/factories';
