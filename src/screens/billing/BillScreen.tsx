@@ -38,9 +38,7 @@ export function BillScreen({ navigation, route }: TabScreenProps<'Bill'>): React
             data={bills}
             keyExtractor={({ id }) => id}
             getItemType={({ status }) => status}
-            renderRow={(bill) => (
-              <BillListItem bill={bill} bills={bills} onOpen={() => selectBill(bill.id)} />
-            )}
+            renderRow={(bill) => <BillListItem bill={bill} bills={bills} onOpen={selectBill} />}
             onRefresh={query.refetch}
             paginatedQuery={query}
           />
@@ -54,7 +52,7 @@ export function BillScreen({ navigation, route }: TabScreenProps<'Bill'>): React
 function BillsSkeleton(): ReactNode {
   return (
     <>
-      <SkeletonBlock className="h-40 rounded-sheet" />
+      <SkeletonBlock className="h-48 rounded-sheet" />
       <RowsSkeleton rowCount={3} />
     </>
   );

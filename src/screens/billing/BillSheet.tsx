@@ -27,7 +27,9 @@ export function BillSheet({ bill, onClose }: BillSheetProps): ReactNode {
     <Sheet
       title={title}
       subtitle={
-        <Text color="textMuted">{joinDetails(t('billing.billName', { month }), statusDate)}</Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(t('billing.billName', { month }), statusDate)}
+        </Text>
       }
       footer={isPaid && <Button label={t('billing.receipt.done')} onPress={onClose} />}
       onClose={onClose}

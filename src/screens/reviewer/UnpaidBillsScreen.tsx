@@ -59,7 +59,7 @@ function UnpaidBillCard({ bill, onConfirm }: UnpaidBillCardProps): ReactNode {
       <Button
         label={t('reviewer.payment.title')}
         icon="checkmark-circle-outline"
-        variant="tonal"
+        variant="outline"
         size="small"
         isDisabled={!isConnected}
         onPress={onConfirm}

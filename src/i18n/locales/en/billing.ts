@@ -17,12 +17,13 @@ export const billing = {
   },
   blocked: {
     title: "You can't go online",
-    message: 'Pay what is overdue and you can take orders again straight away.',
+    message: 'Your {{month}} bill is overdue.',
+    action: 'Pay {{amount}} now',
   },
   terms: {
     title: 'How the fee works',
     fee: {
-      title: '3% of what you deliver',
+      title: 'A 3% fee on what you deliver',
       message: 'Customers pay you directly. Only delivered orders count.',
     },
     dueDate: {

@@ -19,12 +19,13 @@ export const billing: typeof english = {
   },
   blocked: {
     title: 'Você não pode ficar online',
-    message: 'Pague o que está atrasado e volte a receber pedidos na hora.',
+    message: 'A fatura de {{month}} está atrasada.',
+    action: 'Pagar {{amount}} agora',
   },
   terms: {
     title: 'Como funciona a taxa',
     fee: {
-      title: '3% do que você entrega',
+      title: 'Taxa de 3% sobre as vendas',
       message: 'O cliente paga direto para você. Só contam pedidos entregues.',
     },
     dueDate: {
@@ -42,7 +43,7 @@ export const billing: typeof english = {
     qrCode: 'QR Code do PIX',
     copy: 'Copiar código PIX',
     copied: 'Código copiado. Cole no app do seu banco.',
-    hint: 'Use o PIX Copia e Cola no app do seu banco. Avisamos assim que o pagamento cair.',
+    hint: 'Cole o código no app do seu banco. Avisamos assim que o pagamento cair.',
   },
   receipt: {
     title: 'Fatura paga',

@@ -7,7 +7,7 @@ export const onboarding: typeof english = {
     introduction:
       'Verificamos todo entregador antes da primeira venda. Tenha o RG ou a CNH em mãos.',
     name: 'Nome completo',
-    nameHint: 'Como no documento. Não muda após a aprovação.',
+    nameHint: 'Como no documento. Não dá para mudar depois.',
     cpf: 'CPF',
     invalidCpf: 'CPF inválido. Confira os 11 dígitos.',
     phone: 'Telefone',

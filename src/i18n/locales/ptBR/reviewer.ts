@@ -11,7 +11,7 @@ export const reviewer: typeof english = {
   unpaidBills: {
     title: 'Faturas a receber',
     summary: '{{total}} a receber · mais antigas primeiro',
-    emptyTitle: 'Todas as faturas estão pagas',
+    emptyTitle: 'Nada a receber',
     emptyMessage: 'As faturas fecham no dia 1º e ficam aqui até o pagamento ser confirmado.',
   },
   waiting: {
