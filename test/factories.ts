@@ -192,3 +192,20 @@ export function buildGeocodingResult(fields = {}) {
 export function buildPingResponse(fields = {}) {
   return { online: true, activeOrderId: null, pendingOffers: [], ...fields };
 }
+
+export function buildBill(fields = {}) {
+  return {
+    id: 'bill-1',
+    sellerId: 'seller-1',
+    period: '2026-12',
+    deliveredOrders: 16,
+    grossCents: 200_000,
+    feeCents: 6000,
+    paidCents: 0,
+    status: 'closed',
+    dueDate: '2027-01-10',
+    paymentRef: null,
+    paidAt: null,
+    ...fields,
+  };
+}

@@ -1,0 +1,118 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { fakeFiles } from '../../../dev/fakes/fakeFiles';
+import { buildSellerProfile, buildSellerUser } from '../../../test/factories';
+import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+
+jest.mock('../../features/photos/compressPhoto', () => ({ compressPhoto: async (photo) => photo }));
+
+const CPF = '529.982.247-25';
+
+function mockVerificationStatus(verification) {
+  const profile = buildSellerProfile({ verification, cpf: null, referralCode: null });
+  mockRoute('GET /sellers/me', profile);
+  return profile;
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function enterCpf(cpf) {
+  await userEvent.paste(await screen.findByLabelText('CPF'), cpf);
+  await pressButton('Continue');
+}
+
+async function completeSteps() {
+  await enterCpf(CPF);
+  await pressButton('Take photo');
+  await pressButton('Continue');
+  await pressButton('Choose from gallery');
+}
+
+async function agreeAndSend() {
+  await pressButton('Use this photo');
+  await pressButton('Agree and send');
+}
+
+beforeEach(async () => {
+  mockVerificationStatus('draft');
+  mockRoute('POST /verification/selfie-check');
+  mockRoute('POST /verification', () => mockVerificationStatus('pending_review'));
+  fakeDevice.setState({ permissions: { camera: 'granted' } });
+  const files = { ...fakeFiles, createUploadPart: async () => new Blob(['jpeg']) };
+  await renderScreen('Today', { user: buildSellerUser(), platform: { files } });
+});
+
+it('refuses a CPF with a wrong check digit', async () => {
+  await enterCpf('529.982.247-26');
+
+  expect(await screen.findByText("This CPF isn't valid. Check the 11 digits.")).toBeOnTheScreen();
+});
+
+it('keeps the typed details after going back from the last step', async () => {
+  await completeSteps();
+
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('CPF')).toHaveDisplayValue(CPF);
+});
+
+it('checks the same selfie again after a network failure', async () => {
+  const checkSelfie = mockRoute('POST /verification/selfie-check');
+  checkSelfie.mockImplementationOnce(throwNetworkError);
+  await enterCpf(CPF);
+  await pressButton('Take photo');
+
+  await pressButton('Check the photo again');
+
+  expect(await screen.findByText('We found your face. All good.')).toBeOnTheScreen();
+});
+
+it('states the fee and the overdue block before submission', async () => {
+  await completeSteps();
+
+  await pressButton('Use this photo');
+
+  expect(await screen.findByText('A 3% fee on what you deliver')).toBeOnTheScreen();
+  expect(screen.getByText(/With an overdue bill you can't go online/)).toBeOnTheScreen();
+});
+
+it('resubmits with the same photos after CPF_TAKEN', async () => {
+  const submitVerification = mockRoute('POST /verification', () =>
+    mockVerificationStatus('pending_review'),
+  );
+  submitVerification.mockReturnValueOnce(buildErrorResponse('CPF_TAKEN'));
+  await completeSteps();
+  await agreeAndSend();
+  await screen.findByText('This CPF belongs to another driver account.');
+
+  await enterCpf('123.456.789-09');
+  await pressButton('Continue');
+  await agreeAndSend();
+
+  expect(await screen.findByText('Under review')).toBeOnTheScreen();
+});
+
+it('returns to the camera when the submission fails the face check', async () => {
+  mockRoute('POST /verification', buildErrorResponse('INVALID_FACE_COUNT'));
+  await completeSteps();
+
+  await agreeAndSend();
+
+  expect(await screen.findByText('Take the photo again')).toBeOnTheScreen();
+});
+
+it('shows "Under review" when the response to a stored submission is lost', async () => {
+  mockRoute('POST /verification', () => {
+    mockVerificationStatus('pending_review');
+    throwNetworkError();
+  });
+  await completeSteps();
+
+  await agreeAndSend();
+
+  expect(await screen.findByText('Under review')).toBeOnTheScreen();
+});
