@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fakeFiles } from '../../../dev/fakes/fakeFiles';
+import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -15,12 +16,8 @@ function mockVerificationStatus(verification) {
   return profile;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function enterCpf(cpf) {
-  await userEvent.paste(await screen.findByLabelText('CPF'), cpf);
+  await fillField('CPF', cpf);
   await pressButton('Continue');
 }
 

@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
@@ -14,10 +15,6 @@ function mockVerification(fields) {
     documentPath: '/document',
     submittedAt: new Date().toISOString(),
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(async () => {
