@@ -1,9 +1,9 @@
 // Replaces the libraries whose native side is missing in Jest.
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
 // Testing Library's own cleanup waits a tick first, in which a timer can update state outside act.
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
