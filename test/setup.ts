@@ -5,7 +5,15 @@ import 'react-native-gesture-handler/jestSetup';
 // Testing Library's own cleanup waits a tick first, in which a timer can update state outside act.
 afterEach(() => cleanupAsync());
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// A sheet sets state from an animation's worklet, which no test can wrap in act.
+jest.mock('react-native-worklets', () => {
+  const worklets = jest.requireActual('react-native-worklets/src/mock');
+  const { act } = jest.requireActual('@testing-library/react-native/pure');
+  return {
+    ...worklets,
+    runOnJS: (callback) => worklets.runOnJS((...args) => act(() => void callback(...args))),
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
