@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setCart } from '../src/stores/cart';
 import { buildCatalogItem, buildOrder, buildSellerDetail } from './factories';
 import { mockRoute } from './fakeApi';
@@ -16,10 +16,6 @@ export function mockPlaceOrder() {
 
 export function waitForTracking() {
   return screen.findByRole('heading', { name: 'Waiting for Carlos' });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function renderCart(lines = [{ item: buildCatalogItem(), qty: 1 }]) {

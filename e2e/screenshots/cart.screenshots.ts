@@ -8,6 +8,7 @@ import {
 } from '../support/checkout';
 import { getButton, getField, openTab } from '../support/controls';
 import { failRequests } from '../support/network';
+import { createDeliveredOrder } from '../support/orders';
 import { expect, test } from '../support/test';
 import { getText, pickSample } from '../support/texts';
 
@@ -24,6 +25,7 @@ test('cart: empty, filled, clearing and no connection', async ({ openApp }) => {
 
   await page.getByRole('radio', { name: getText('common.paymentMethods.cash') }).click();
   const changeField = getField(page, 'checkout.change.label');
+  await expect(page.getByText(getText('checkout.change.hint'))).toBeInViewport({ ratio: 1 });
   await changeField.fill(pickSample('200', '2.000'));
   await changeField.blur();
   await captureScreen(page, 'cart-cash');
@@ -65,4 +67,33 @@ test('cart: changed catalog and offline seller', async ({ openApp }) => {
   await openTab(page, 'Cart');
   await expect(getButton(page, 'checkout.seeOtherSellers')).toBeVisible();
   await captureScreen(page, 'cart-seller-offline');
+});
+
+test('cart: ordering again, without an address and without stock', async ({ openApp }) => {
+  const buyer = await createBuyer();
+  const seller = await createOnlineSeller();
+  await createDeliveredOrder(buyer, seller);
+  await buyer.api.DELETE(`/addresses/${buyer.address.id}`);
+  const page = await openApp(buyer);
+
+  await openTab(page, 'Orders');
+  await getButton(page, 'checkout.orderAgain').click();
+  await expect(getPlaceOrderButton(page)).toBeDisabled();
+  await captureScreen(page, 'cart-no-address');
+
+  await openTab(page, 'Orders');
+  await getButton(page, 'checkout.orderAgain').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'order-again-replace-cart');
+  await getButton(page, 'cart.keep').click();
+
+  await updateCatalogItem(seller, seller.gas, { stock: 0 });
+  await getButton(page, 'checkout.orderAgain').click();
+  await expect(getButton(page, 'common.notNow')).toBeVisible();
+  await captureScreen(page, 'order-again-out-of-stock');
+  await getButton(page, 'common.notNow').click();
+
+  await openTab(page, 'Cart');
+  await expect(getButton(page, 'checkout.seeOtherSellers')).toBeVisible();
+  await captureScreen(page, 'cart-out-of-stock');
 });

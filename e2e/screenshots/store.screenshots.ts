@@ -1,7 +1,7 @@
 import { buildGasItem, buildWaterItem, createBuyer, createOnlineSeller } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { addToCart, openStore } from '../support/checkout';
-import { getButton } from '../support/controls';
+import { getButton, getHeading } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
 import { createAcceptedOrder } from '../support/orders';
 import { runServerCommand } from '../support/server';
@@ -24,6 +24,7 @@ test('store: products, another cart, busy and empty', async ({ openApp }) => {
 
   await openStore(page, seller);
   for (const item of [seller.water, seller.water, seller.gas]) await addToCart(page, item);
+  await getHeading(page, 'common.categories.gas').scrollIntoViewIfNeeded();
   await captureScreen(page, 'store');
 
   await getButton(page, 'common.back').click();

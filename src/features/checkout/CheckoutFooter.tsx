@@ -18,8 +18,7 @@ export function CheckoutFooter({ checkout, onLeave }: CheckoutFooterProps): Reac
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isConnected = useIsConnected();
-  const { seller, unavailability, isSending } = checkout;
-  const needsRetry = checkout.isUnconfirmed && !isSending;
+  const { seller, unavailability, isSending, needsRetry } = checkout;
   useAnnouncement(needsRetry ? t('checkout.unconfirmed.title') : undefined);
 
   if (unavailability) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { mockSeller, pressButton } from '../../../test/checkout';
+import { pressButton } from '../../../test/actions';
+import { mockSeller } from '../../../test/checkout';
 import { buildCatalogItem, buildOrder } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';

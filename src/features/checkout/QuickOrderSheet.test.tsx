@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { mockPlaceOrder, mockSeller, pressButton, waitForTracking } from '../../../test/checkout';
+import { pressButton } from '../../../test/actions';
+import { mockPlaceOrder, mockSeller, waitForTracking } from '../../../test/checkout';
 import {
   buildAddress,
   buildCatalogItem,
@@ -28,6 +29,7 @@ async function openSheet() {
 /** Returns the request's body. */
 async function placeOrder() {
   const request = mockPlaceOrder();
+  await screen.findByRole('button', { name: 'Change address' });
   await pressButton(/Place order/);
   await waitForTracking();
   return request.mock.lastCall[0].body;

@@ -1,16 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import {
-  mockPlaceOrder,
-  mockSeller,
-  pressButton,
-  renderCart,
-  waitForTracking,
-} from '../../../test/checkout';
+import { fillField, pressButton } from '../../../test/actions';
+import { mockPlaceOrder, mockSeller, renderCart, waitForTracking } from '../../../test/checkout';
 import { buildCatalogItem, buildOrder } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
 import { useCartStore } from '../../stores/cart';
 import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
+import { endSession } from '../../stores/sessionLifecycle';
 
 const gas = buildCatalogItem({ priceCents: 11_500 });
 const water = buildCatalogItem({ id: 'item-2', category: 'water', priceCents: 1800 });
@@ -24,7 +20,7 @@ beforeEach(() => {
 
 async function enterChangeFor(text) {
   await userEvent.press(screen.getByRole('radio', { name: 'Cash' }));
-  await userEvent.paste(screen.getByLabelText('Change for (optional)'), text);
+  await fillField('Change for (optional)', text);
 }
 
 async function getPlacedOrders() {
@@ -38,6 +34,14 @@ it('empties the cart once its order is placed', async () => {
   await pressButton(/Place order/);
 
   await waitForTracking();
+  expect(useCartStore.getState().cart).toBeNull();
+});
+
+it('empties the cart when the session ends', async () => {
+  const services = await renderCart();
+
+  await act(() => endSession(services));
+
   expect(useCartStore.getState().cart).toBeNull();
 });
 

@@ -39,7 +39,8 @@ export interface Checkout extends OrderCheck {
   openOrder: Order | undefined;
   prompt: Prompt | undefined;
   isSending: boolean;
-  isUnconfirmed: boolean;
+  /** The order was sent and got no definite answer. */
+  needsRetry: boolean;
   changeLines: (lines: OrderLine[]) => void;
   changeQty: (item: LineItem, qty: number) => void;
   refreshSeller: () => Promise<unknown>;
@@ -102,7 +103,7 @@ export function useCheckout(options: CheckoutOptions): Checkout {
     openOrder,
     prompt,
     isSending,
-    isUnconfirmed,
+    needsRetry: isUnconfirmed && !isSending,
     changeLines,
     changeQty: (item, qty) => changeLines(setQty(lines, item, qty)),
     refreshSeller: sellerQuery.refetch,

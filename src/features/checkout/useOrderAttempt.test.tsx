@@ -1,11 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  mockPlaceOrder,
-  mockSeller,
-  pressButton,
-  renderCart,
-  waitForTracking,
-} from '../../../test/checkout';
+import { pressButton } from '../../../test/actions';
+import { mockPlaceOrder, mockSeller, renderCart, waitForTracking } from '../../../test/checkout';
 import { buildCatalogItem, buildOrder } from '../../../test/factories';
 import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { emitServerEvent } from '../../../test/fakeSocket';

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Text } from '../../components/Text';
 import type { TabScreenProps } from '../../config/routes';
 import { DeliveryAddressRow } from '../../features/addresses/DeliveryAddressRow';
 import { CheckoutFooter } from '../../features/checkout/CheckoutFooter';
 import { CheckoutPrompt } from '../../features/checkout/CheckoutPrompt';
 import { PaymentFields } from '../../features/checkout/PaymentFields';
-import { useCheckout } from '../../features/checkout/useCheckout';
+import { useCheckout, type Checkout } from '../../features/checkout/useCheckout';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { clearCart, setCart, useCartStore, type Cart } from '../../stores/cart';
 import { CartLinesCard } from './CartLinesCard';
 import { ClearCartButton } from './ClearCartButton';
@@ -48,10 +50,7 @@ function CartCheckout({ cart }: { cart: Cart }): ReactNode {
   });
 
   return (
-    <ScreenScroll
-      footer={<CheckoutFooter checkout={checkout} />}
-      onRefresh={checkout.refreshSeller}
-    >
+    <ScreenScroll footer={<CartFooter checkout={checkout} />} onRefresh={checkout.refreshSeller}>
       <CartLinesCard checkout={checkout} />
       <Card>
         <DeliveryAddressRow address={checkout.address} />
@@ -61,5 +60,23 @@ function CartCheckout({ cart }: { cart: Cart }): ReactNode {
       </Card>
       {isFocused && <CheckoutPrompt checkout={checkout} />}
     </ScreenScroll>
+  );
+}
+
+/** Also names the payment method on a short phone, where its card starts outside the viewport. */
+function CartFooter({ checkout }: { checkout: Checkout }): ReactNode {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const hasNotice = checkout.unavailability !== null || checkout.needsRetry;
+
+  return (
+    <>
+      {isShortScreen && !hasNotice && (
+        <Text variant="caption" color="textMuted" className="-mt-1 text-center">
+          {t(`tracking.paymentDue.${checkout.paymentForm.payment.paymentMethod}`)}
+        </Text>
+      )}
+      <CheckoutFooter checkout={checkout} />
+    </>
   );
 }

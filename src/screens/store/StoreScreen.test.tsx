@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { mockSeller, pressButton } from '../../../test/checkout';
+import { pressButton } from '../../../test/actions';
+import { mockSeller } from '../../../test/checkout';
 import { buildCatalogItem, buildSellerDetail } from '../../../test/factories';
 import { API_URL } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';

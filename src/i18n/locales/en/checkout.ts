@@ -52,7 +52,7 @@ export const checkout = {
     },
     busy: {
       title: '{{name}} is on a delivery',
-      message: 'Order when it ends, or pick another driver.',
+      message: 'Wait a little, or pick another driver.',
     },
     outOfStock: {
       title: '{{name}} has run out of this',
