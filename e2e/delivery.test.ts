@@ -53,7 +53,7 @@ test("a rating updates the seller's average and is not offered again", async ({ 
 
   await buyerPage.getByRole('tab', { name: 'Orders' }).click();
   await buyerPage.getByRole('button', { name: 'Delivered' }).click();
-  await expect(buyerPage.getByRole('img', { name: '4 out of 5 stars' })).toBeVisible();
+  await expect(buyerPage.getByRole('img', { name: '4.0 out of 5 stars' })).toBeVisible();
   await expect(buyerPage.getByRole('button', { name: /^Rate/ })).toBeHidden();
   await sellerPage.reload();
   await expect(sellerPage.getByText('4.5', { exact: true })).toBeVisible();

@@ -115,6 +115,8 @@ test('tracking: delivered and rating', async ({ openApp }) => {
   await getProofPhoto(page).click();
   await expect(page.getByRole('dialog').getByRole('img')).toBeVisible();
   await captureScreen(page, 'tracking-photo');
+  await page.getByRole('dialog').dblclick();
+  await captureScreen(page, 'tracking-photo-zoomed');
   await getButton(page, 'common.close').click();
   await getButton(page, 'common.support.action').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tracking-delivered-end');

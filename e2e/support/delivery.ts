@@ -16,7 +16,8 @@ export const SELLER_DEVICE = {
 
 /** Opens the buyer's only open order from Home. */
 export function openTracking(page: Page) {
-  return page.getByRole('button', { name: getText('home.activeOrder.action') }).click();
+  const name = new RegExp(`${getText('home.activeOrder.action')}$`);
+  return page.getByRole('button', { name }).click();
 }
 
 export function getProofPhoto(page: Page) {

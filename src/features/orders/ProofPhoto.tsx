@@ -18,7 +18,7 @@ export function ProofPhoto({ order }: { order: Order }): ReactNode {
       <ExpandablePhoto
         path={order.proofPath}
         label={t('tracking.proof')}
-        className="h-48 rounded-input"
+        className="aspect-[5/4] rounded-input"
       />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-2 pb-1 pt-2.5">
         <Text variant="bodyStrong">{t('tracking.proof')}</Text>

@@ -25,7 +25,11 @@ export function StatusHero({
   return (
     <View className="gap-1 px-2 pb-2">
       <Illustration {...illustration} size={isShortScreen ? size * SHORT_SCREEN_SCALE : size} />
-      <Text role="heading" variant="headline" className="pt-2 text-center">
+      <Text
+        role="heading"
+        variant={isShortScreen ? 'title' : 'headline'}
+        className="pt-2 text-center"
+      >
         {title}
       </Text>
       <Text color="textMuted" className="text-center">

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { ContactButtons } from '../../features/orders/ContactButtons';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderAddress } from '../../services/api/schema';
@@ -56,14 +57,15 @@ function DeliveryMap({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): Re
 
 function AddressHeading({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): ReactNode {
   const { formatDistance } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { distanceKm } = order.lastPing ?? order;
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrowScreen ? 'subtitle' : 'title'}>
           {formatStreetLine(address)}
         </Text>
-        <Text color="textMuted">
+        <Text variant={isNarrowScreen ? 'caption' : 'body'} color="textMuted">
           {joinDetails(formatDetailLine(address), formatDistance(distanceKm))}
         </Text>
       </View>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { formatOrderItem } from '../../features/orders/orderItems';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
-import { formatOrderItem } from '../../features/orders/orderItems';
 
 /** What changes hands at the door: the payment, the change, the items and the empty containers. */
 export function CollectionSummary({ order }: { order: Order }): ReactNode {

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fakeFiles, setStoredFile } from '../../../dev/fakes/fakeFiles';
+import { pressButton } from '../../../test/actions';
 import { buildSellerUser, buildSession } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
@@ -37,13 +38,13 @@ function renderSellerScreen(name, platform = {}) {
 }
 
 async function takePhoto() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+  await pressButton('Take photo');
   await screen.findByLabelText('Your photo');
 }
 
 async function confirmDelivery() {
   await userEvent.press(screen.getByRole('checkbox', { name: 'I received R$115.00 by PIX' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Confirm delivery' }));
+  await pressButton('Confirm delivery');
 }
 
 it('blocks the confirmation until the payment is received', async () => {

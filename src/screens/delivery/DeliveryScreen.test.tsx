@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { pressButton } from '../../../test/actions';
 import { buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
 import { emitServerEvent } from '../../../test/fakeSocket';
@@ -9,10 +10,6 @@ import { renderScreen } from '../../../test/renderScreen';
 async function renderDelivery(fields = {}) {
   mockRoute('GET /orders/order-1', buildOnTheWayOrder(fields));
   await renderScreen('Delivery', { params: { orderId: 'order-1' }, user: buildSellerUser() });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('reopens the active delivery at start-up', async () => {

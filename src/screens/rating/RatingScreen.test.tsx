@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { buildDeliveredOrder } from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/renderScreen';
@@ -10,15 +11,11 @@ async function renderFilledForm() {
   fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'Quick');
 }
 
-function sendRating() {
-  return userEvent.press(screen.getByRole('button', { name: 'Send rating' }));
-}
-
 it('sends the stars and the comment', async () => {
   const ratingRoute = mockRoute('POST /ratings', ({ body }) => body);
   await renderFilledForm();
 
-  await sendRating();
+  await pressButton('Send rating');
 
   await screen.findByText('Thanks for your rating!');
   expect(ratingRoute.mock.lastCall[0].body).toEqual({
@@ -32,7 +29,7 @@ it('keeps the comment when sending fails', async () => {
   mockRoute('POST /ratings', throwNetworkError);
   await renderFilledForm();
 
-  await sendRating();
+  await pressButton('Send rating');
 
   await screen.findByText(/couldn't reach/);
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Quick');
@@ -44,7 +41,7 @@ it('shows the earlier rating when the order was already rated', async () => {
   const rating = { stars: 5, comment: null };
   mockRoute('GET /orders/order-1', buildDeliveredOrder({ canRate: false, rating }));
 
-  await sendRating();
+  await pressButton('Send rating');
 
   expect(await screen.findByText('You gave 5 stars')).toBeOnTheScreen();
 });
@@ -53,7 +50,7 @@ it('sends nothing on Skip', async () => {
   const ratingRoute = mockRoute('POST /ratings');
   await renderFilledForm();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Skip' }));
+  await pressButton('Skip');
 
   await screen.findByText('No drivers nearby right now');
   expect(ratingRoute).not.toHaveBeenCalled();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Notice } from '../../components/Notice';
 import { getSellerFirstName } from '../../features/tracking/orderTextValues';
-import { useOrderPing } from '../../hooks/queries/orders';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useFormatters } from '../../i18n/formatters';
@@ -13,6 +12,7 @@ import { joinDetails } from '../../utils/text';
 import { OverdueNotice } from './OverdueNotice';
 import { PanelHeading } from './PanelHeading';
 import { useDeliveryDelay } from './useDeliveryDelay';
+import { useLatestPing } from './useLatestPing';
 
 const ARRIVAL_DISTANCE_KM = 0.1;
 
@@ -21,7 +21,7 @@ export function ArrivalEstimate({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatTime } = useFormatters();
   const isConnected = useIsConnected();
-  const ping = useOrderPing(order.id);
+  const ping = useLatestPing(order);
   const { lastUpdateAtMs, isLocationDelayed, canCancel } = useDeliveryDelay(order, ping);
   const livePing = isConnected && !isLocationDelayed ? ping : undefined;
   const status = order.status === 'accepted' ? 'accepted' : 'on_the_way';
@@ -35,7 +35,7 @@ export function ArrivalEstimate({ order }: { order: Order }): ReactNode {
       <PanelHeading
         title={getTitle(t, status, livePing)}
         message={joinDetails(statusText, ping && formatDistance(ping.distanceKm))}
-        trailing={livePing && <Badge label={t('tracking.live')} tone="success" icon="radio" />}
+        badge={livePing && <Badge label={t('tracking.live')} tone="success" icon="radio" />}
       />
       {canCancel && <OverdueNotice order={order} />}
       {isLocationDelayed && (

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { ProofPhoto } from '../../features/orders/ProofPhoto';
 import { Screen } from '../../features/screen/Screen';
@@ -22,6 +21,7 @@ import { SellerRow } from './SellerRow';
 
 export function DeliveredOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const name = getSellerFirstName(t, order);
   const minutes = calculateDeliveryMinutes(order);
   const hasGas = order.items.some(({ category }) => category === 'gas');
@@ -50,11 +50,19 @@ export function DeliveredOrder({ order }: { order: Order }): ReactNode {
         <Card>
           <OrderTimeline order={order} />
           <Divider />
-          <SellerRow seller={order.seller} />
+          <SellerRow order={order} />
           <OrderSummary order={order} />
         </Card>
-        {hasGas && order.seller.phone !== null && (
-          <Notice tone="info" icon="flame" message={t('tracking.delivered.leakAdvice')} />
+        {hasGas && (
+          <Card>
+            <ListRow
+              icon="flame"
+              tone="warning"
+              title={t('gasSafety.title')}
+              subtitle={t('gasSafety.summary')}
+              onPress={() => navigation.navigate('GasSafety')}
+            />
+          </Card>
         )}
         <SupportLink />
       </ScreenScroll>

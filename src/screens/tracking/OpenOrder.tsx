@@ -4,12 +4,12 @@ import { NotificationPermissionNotice } from '../../features/notifications/Notif
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
-import { useOrderPing } from '../../hooks/queries/orders';
 import type { Order } from '../../services/api/schema';
 import { ArrivalEstimate } from './ArrivalEstimate';
 import { OrderSummary } from './OrderSummary';
 import { CancelPendingButton, PendingHeading } from './PendingOrder';
 import { SellerRow } from './SellerRow';
+import { useLatestPing } from './useLatestPing';
 
 export function OpenOrder({ order }: { order: Order }): ReactNode {
   const isPending = order.status === 'pending';
@@ -23,7 +23,7 @@ export function OpenOrder({ order }: { order: Order }): ReactNode {
       {!isPending && (
         <>
           <Divider />
-          <SellerRow seller={order.seller} />
+          <SellerRow order={order} />
         </>
       )}
       <OrderSummary order={order} />
@@ -33,7 +33,7 @@ export function OpenOrder({ order }: { order: Order }): ReactNode {
 }
 
 function TrackingMap({ order }: { order: Order }): ReactNode {
-  const ping = useOrderPing(order.id);
+  const ping = useLatestPing(order);
   const address = order.addressSnapshot;
   return 'lat' in address && <RouteMap destination={address} seller={ping} />;
 }

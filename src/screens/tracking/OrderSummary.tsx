@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { getProductArtwork } from '../../components/ProductTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatOrderItem } from '../../features/orders/orderItems';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
-import { formatOrderItem } from '../../features/orders/orderItems';
 
 /** The items, the payment and the total. A tap opens the order's detail. */
 export function OrderSummary({ order }: { order: Order }): ReactNode {

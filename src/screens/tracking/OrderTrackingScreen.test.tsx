@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
+import { pressButton } from '../../../test/actions';
 import { buildOrder } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { emitServerEvent } from '../../../test/fakeSocket';
@@ -19,10 +20,6 @@ async function renderOrder(order, platform = {}) {
   const services = await renderScreen('OrderTracking', { params: { orderId: order.id }, platform });
   await screen.findAllByRole('heading');
   return services;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('pings', () => {

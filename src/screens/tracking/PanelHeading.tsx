@@ -6,20 +6,20 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 interface PanelHeadingProps {
   title: string;
   message: string;
-  trailing?: ReactNode;
+  badge?: ReactNode;
 }
 
-export function PanelHeading({ title, message, trailing }: PanelHeadingProps): ReactNode {
+export function PanelHeading({ title, message, badge }: PanelHeadingProps): ReactNode {
   const isShortScreen = useIsShortScreen();
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text role="heading" variant={isShortScreen ? 'title' : 'headline'}>
+    <View>
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" variant={isShortScreen ? 'title' : 'headline'} className="flex-1">
           {title}
         </Text>
-        <Text color="textMuted">{message}</Text>
+        {badge}
       </View>
-      {trailing}
+      <Text color="textMuted">{message}</Text>
     </View>
   );
 }

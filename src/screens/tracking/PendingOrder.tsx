@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { OfferCountdown } from '../../features/orders/OfferCountdown';
@@ -17,11 +18,12 @@ export function PendingHeading({ order }: { order: Order }): ReactNode {
   useAnnouncement(title);
 
   return (
-    <PanelHeading
-      title={title}
-      message={t('tracking.pending.message')}
-      trailing={<OfferCountdown order={order} />}
-    />
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <PanelHeading title={title} message={t('tracking.pending.message')} />
+      </View>
+      <OfferCountdown order={order} />
+    </View>
   );
 }
 

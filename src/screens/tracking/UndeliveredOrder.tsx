@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { IllustrationProps } from '../../components/Illustration';
 import { Notice } from '../../components/Notice';
+import { OrderAgainButton } from '../../features/checkout/OrderAgainButton';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { AlternativeSellers } from '../../features/sellerList/AlternativeSellers';
@@ -76,7 +77,7 @@ export function UndeliveredOrder({ order }: { order: Order }): ReactNode {
   );
 }
 
-/** For the causes that would also end the buyer's next order. */
+/** For the causes on the buyer's side, which another seller would not fix. */
 function FixCauseButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -86,7 +87,6 @@ function FixCauseButton({ order }: { order: Order }): ReactNode {
       return (
         <Button
           label={t('tracking.checkAddress')}
-          className="mb-2"
           onPress={() => navigation.navigate('Addresses')}
         />
       );
@@ -94,10 +94,13 @@ function FixCauseButton({ order }: { order: Order }): ReactNode {
       return (
         <Button
           label={t('tracking.seeProducts', { name: getSellerFirstName(t, order) })}
-          className="mb-2"
           onPress={() => navigation.navigate('Store', { sellerId: order.sellerId })}
         />
       );
+    case 'buyer_request':
+    case 'buyer_absent':
+    case 'payment_failed':
+      return <OrderAgainButton order={order} />;
     default:
       return null;
   }

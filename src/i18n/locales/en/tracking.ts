@@ -65,8 +65,6 @@ export const tracking = {
     message: 'Delivered by {{name}} in {{minutes}} min',
     rate: 'Rate {{name}}',
     done: 'Done',
-    leakAdvice:
-      "Smell gas? Close the valve, open the windows and don't touch any switch. From outside, call the driver or the fire brigade on 193.",
   },
   cancelReasons: {
     buyer_request: 'Cancelled at your request',
@@ -88,7 +86,7 @@ export const tracking = {
     expired: { title: "{{name}} didn't answer", message: 'Your order expired. You pay nothing.' },
     cancelledByBuyer: {
       title: 'Order cancelled',
-      message: "We've told {{name}}. Order again whenever you like.",
+      message: "We've told {{name}}. You pay nothing.",
     },
     buyer_request: {
       title: 'Cancelled at your request',

@@ -38,12 +38,12 @@ export const tracking: typeof english = {
   },
   accepted: {
     title: 'Pedido aceito',
-    estimate: 'Chega em cerca de {{minutes}} min',
+    estimate: 'Chega em uns {{minutes}} min',
     message: '{{name}} aceitou',
   },
   on_the_way: {
     title: 'Saiu para entrega',
-    estimate: 'A cerca de {{minutes}} min',
+    estimate: 'Chega em uns {{minutes}} min',
     message: '{{name}} está a caminho',
   },
   arriving: 'Está chegando',
@@ -67,8 +67,6 @@ export const tracking: typeof english = {
     message: 'Entregue por {{name}} em {{minutes}} min',
     rate: 'Avaliar {{name}}',
     done: 'Concluir',
-    leakAdvice:
-      'Cheiro de gás? Feche o registro, abra as janelas e não mexa em interruptores. Do lado de fora, ligue para o entregador ou para os bombeiros (193).',
   },
   cancelReasons: {
     buyer_request: 'Cancelado a seu pedido',
@@ -93,7 +91,7 @@ export const tracking: typeof english = {
     },
     cancelledByBuyer: {
       title: 'Pedido cancelado',
-      message: 'Já avisamos {{name}}. Peça de novo quando quiser.',
+      message: 'Já avisamos {{name}}. Você não paga nada.',
     },
     buyer_request: {
       title: 'Cancelado a seu pedido',
