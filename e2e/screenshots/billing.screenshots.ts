@@ -9,7 +9,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getButton, openTab } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
 import { expect, test } from '../support/test';
-import { getText, pickSample } from '../support/texts';
+import { pickSample } from '../support/texts';
 
 test('billing: bills, overdue and payment', async ({ openApp }) => {
   const seller = await createSellerWithClosedBill({ priceCents: pickSample(20_000, 499_990) });

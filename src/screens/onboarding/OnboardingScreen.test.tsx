@@ -16,6 +16,12 @@ function mockVerificationStatus(verification) {
   return profile;
 }
 
+async function renderOnboarding(initialScreen = 'Onboarding') {
+  fakeDevice.setState({ permissions: { camera: 'granted' } });
+  const files = { ...fakeFiles, createUploadPart: async () => new Blob(['jpeg']) };
+  await renderScreen(initialScreen, { user: buildSellerUser(), platform: { files } });
+}
+
 async function enterCpf(cpf) {
   await fillField('CPF', cpf);
   await pressButton('Continue');
@@ -33,22 +39,21 @@ async function agreeAndSend() {
   await pressButton('Agree and send');
 }
 
-beforeEach(async () => {
+beforeEach(() => {
   mockVerificationStatus('draft');
   mockRoute('POST /verification/selfie-check');
   mockRoute('POST /verification', () => mockVerificationStatus('pending_review'));
-  fakeDevice.setState({ permissions: { camera: 'granted' } });
-  const files = { ...fakeFiles, createUploadPart: async () => new Blob(['jpeg']) };
-  await renderScreen('Today', { user: buildSellerUser(), platform: { files } });
 });
 
 it('refuses a CPF with a wrong check digit', async () => {
+  await renderOnboarding();
   await enterCpf('529.982.247-26');
 
   expect(await screen.findByText("This CPF isn't valid. Check the 11 digits.")).toBeOnTheScreen();
 });
 
 it('keeps the typed details after going back from the last step', async () => {
+  await renderOnboarding('Today');
   await completeSteps();
 
   await pressButton('Back');
@@ -60,6 +65,7 @@ it('keeps the typed details after going back from the last step', async () => {
 it('checks the same selfie again after a network failure', async () => {
   const checkSelfie = mockRoute('POST /verification/selfie-check');
   checkSelfie.mockImplementationOnce(throwNetworkError);
+  await renderOnboarding();
   await enterCpf(CPF);
   await pressButton('Take photo');
 
@@ -69,6 +75,7 @@ it('checks the same selfie again after a network failure', async () => {
 });
 
 it('states the fee and the overdue block before submission', async () => {
+  await renderOnboarding();
   await completeSteps();
 
   await pressButton('Use this photo');
@@ -82,6 +89,7 @@ it('resubmits with the same photos after CPF_TAKEN', async () => {
     mockVerificationStatus('pending_review'),
   );
   submitVerification.mockReturnValueOnce(buildErrorResponse('CPF_TAKEN'));
+  await renderOnboarding();
   await completeSteps();
   await agreeAndSend();
   await screen.findByText('This CPF belongs to another driver account.');
@@ -95,6 +103,7 @@ it('resubmits with the same photos after CPF_TAKEN', async () => {
 
 it('returns to the camera when the submission fails the face check', async () => {
   mockRoute('POST /verification', buildErrorResponse('INVALID_FACE_COUNT'));
+  await renderOnboarding();
   await completeSteps();
 
   await agreeAndSend();
@@ -107,6 +116,7 @@ it('shows "Under review" when the response to a stored submission is lost', asyn
     mockVerificationStatus('pending_review');
     throwNetworkError();
   });
+  await renderOnboarding();
   await completeSteps();
 
   await agreeAndSend();

@@ -9,7 +9,7 @@ import { useSelfie, type Selfie } from './useSelfie';
 
 export const STEPS = ['details', 'selfie', 'document'] as const;
 
-export type Step = (typeof STEPS)[number];
+type Step = (typeof STEPS)[number];
 
 export interface Onboarding {
   step: Step;

@@ -17,15 +17,16 @@ function mockVerification(fields) {
   });
 }
 
-beforeEach(async () => {
+async function renderPendingVerification() {
   mockVerification({ verification: 'pending_review' });
   await renderScreen('VerificationReview', {
     user: buildUser({ role: 'reviewer' }),
     params: { sellerId: 'seller-1' },
   });
-});
+}
 
 it('requires a reason for a rejection', async () => {
+  await renderPendingVerification();
   await pressButton('Reject');
 
   await pressButton('Reject registration');
@@ -34,6 +35,7 @@ it('requires a reason for a rejection', async () => {
 });
 
 it("shows the other reviewer's decision after ALREADY_REVIEWED", async () => {
+  await renderPendingVerification();
   await pressButton('Approve');
   mockVerification({ verification: 'rejected', rejectReason: 'The document is blurred.' });
   mockRoute('POST /verifications/seller-1/approve', buildErrorResponse('ALREADY_REVIEWED'));
@@ -44,6 +46,7 @@ it("shows the other reviewer's decision after ALREADY_REVIEWED", async () => {
 });
 
 it('disables "Approve" while offline', async () => {
+  await renderPendingVerification();
   const approveButton = await screen.findByRole('button', { name: 'Approve' });
 
   act(() => setNetworkConnected(false));
