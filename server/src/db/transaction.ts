@@ -14,6 +14,7 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const commitCallbacks: (() => void)[] = [];
   const deferredRealtime: Realtime = {
+    ...realtime,
     emitToUser: (...args) => commitCallbacks.push(() => realtime.emitToUser(...args)),
     disconnectSessions: (...args) =>
       commitCallbacks.push(() => realtime.disconnectSessions(...args)),

@@ -22,6 +22,7 @@ export function acceptConnections(io: Server, dependencies: Dependencies): void 
 async function registerSocket(dependencies: Dependencies, socket: Socket): Promise<void> {
   const { token } = socket.handshake.auth;
   const user = await authenticateToken(dependencies, typeof token === 'string' ? token : '');
+  socket.data.sessionId = user.sessionId;
   await socket.join([getUserRoom(user.id), getSessionRoom(user.sessionId)]);
   socket.on('ping', (...eventArguments) => handlePingEvent(dependencies, user, eventArguments));
 }

@@ -22,4 +22,6 @@ export interface Realtime {
     payload: ServerEvents[Event],
   ): void;
   disconnectSessions(sessionIds: string[]): void;
+  /** The session of each socket that is connected to this instance. */
+  listLocalSessionIds(): string[];
 }

@@ -2,6 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
+import { createAdapterPool } from './adapterPool.js';
 import { serverEventsSchema, type Realtime } from './events.js';
 
 const MAX_MESSAGE_BYTES = 10_000;
@@ -19,7 +20,7 @@ export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(createAdapterPool(pool), {
       errorHandler: (error) => logger.warn({ error }, 'Socket adapter error'),
     }),
   });
@@ -32,6 +33,9 @@ export function createRealtime(io: Server): Realtime {
     },
     disconnectSessions(sessionIds) {
       for (const sessionId of sessionIds) io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    listLocalSessionIds() {
+      return Array.from(io.of('/').sockets.values(), (socket) => socket.data.sessionId);
     },
   };
 }

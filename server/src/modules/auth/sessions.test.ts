@@ -1,6 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createPasswordUser, getSessionUser, signIn } from '../../../test/factories/accounts.js';
-import { createOnlineSeller } from '../../../test/factories/sellers.js';
+import { buildPing, createOnlineSeller } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { connectSocket, waitForEvent } from '../../../test/sockets.js';
 import { advanceClock, db, dependencies } from '../../../test/testServer.js';
@@ -8,7 +9,7 @@ import { sessions } from '../../db/schema/users.js';
 import { hashSha256 } from '../../utils/hash.js';
 import { DAY_MS } from '../../utils/time.js';
 import { getSellerProfile } from '../sellers/profile.js';
-import { deleteExpiredSessions } from './sessions.js';
+import { deleteExpiredSessions, disconnectRevokedSessions } from './sessions.js';
 
 it('stores the hash of a token', async () => {
   const { token } = await createPasswordUser();
@@ -45,6 +46,28 @@ it("disconnects an expired session's socket", async () => {
   await deleteExpiredSessions(dependencies);
 
   expect(await disconnectReason).toBe('io server disconnect');
+});
+
+describe('a revocation that the instance missed', () => {
+  it("disconnects the session's socket at the next check", async () => {
+    const disconnectReason = waitForEvent(await connectSocket(await createBuyer()), 'disconnect');
+    await db.delete(sessions);
+
+    await disconnectRevokedSessions(dependencies);
+
+    expect(await disconnectReason).toBe('io server disconnect');
+  });
+
+  it('leaves the sockets of other sessions connected', async () => {
+    const revokedUser = await createBuyer();
+    const disconnection = waitForEvent(await connectSocket(revokedUser), 'disconnect');
+    const otherSocket = await connectSocket(await createOnlineSeller());
+    await db.delete(sessions).where(eq(sessions.userId, revokedUser.id));
+
+    await Promise.all([disconnectRevokedSessions(dependencies), disconnection]);
+
+    expect(await otherSocket.emitWithAck('ping', buildPing())).toMatchObject({ online: true });
+  });
 });
 
 describe('signing out', () => {

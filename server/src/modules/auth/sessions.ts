@@ -74,3 +74,11 @@ export async function revokeSessions(
 export async function deleteExpiredSessions(context: ServiceContext): Promise<void> {
   await revokeSessions(context, lte(sessions.expiresAt, context.clock.getNow()));
 }
+
+/** An instance misses the revocations that occur while its LISTEN connection is lost. */
+export async function disconnectRevokedSessions({ db, realtime }: ServiceContext): Promise<void> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from unnest(${sql.param(realtime.listLocalSessionIds())}::uuid[]) connected (id)
+    where not exists (select from sessions where sessions.id = connected.id)`);
+  realtime.disconnectSessions(rows.map((session) => session.id));
+}
