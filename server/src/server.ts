@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
@@ -50,8 +50,18 @@ export async function startServer({
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async close() {
+      disableKeepAlive(httpServer);
       await io.close();
       await pool.end();
     },
   };
+}
+
+// Closing a server ends only its idle connections. A busy one would accept requests indefinitely.
+function disableKeepAlive(httpServer: Server): void {
+  httpServer.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
+  // Applies to the connections whose request is already in progress. 0 would mean no timeout.
+  httpServer.keepAliveTimeout = 1;
 }
