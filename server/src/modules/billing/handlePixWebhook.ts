@@ -10,16 +10,16 @@ import type { PixTransfer } from './schemas.js';
 
 const COMPLETED_REFUND_STATUS = 'DEVOLVIDO';
 
-export async function handlePixWebhook(
-  dependencies: Dependencies,
-  secret: string,
-  transfers: PixTransfer[],
-): Promise<void> {
-  const expectedSecret = dependencies.config.PIX_WEBHOOK_SECRET;
+export function checkWebhookSecret(secret: string, expectedSecret: string | undefined): void {
   if (!expectedSecret || !isSameSecret(secret, expectedSecret)) {
     throw new ApiError('NOT_FOUND', 'No webhook matches the path');
   }
+}
 
+export async function handlePixWebhook(
+  dependencies: Dependencies,
+  transfers: PixTransfer[],
+): Promise<void> {
   // One transaction per transfer locks one seller at a time, so two batches cannot deadlock.
   for (const transfer of transfers) {
     await runInTransaction(dependencies, (transaction) => recordTransfer(transaction, transfer));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { createListSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import { confirmPayment } from './confirmPayment.js';
-import { handlePixWebhook } from './handlePixWebhook.js';
+import { checkWebhookSecret, handlePixWebhook } from './handlePixWebhook.js';
 import { listSellerBills, listUnpaidBills } from './listBills.js';
 import { getPixCode } from './pixCode.js';
 import {
@@ -62,8 +62,10 @@ export const billingRoutes = [
     // The standard requires status 200, not 204.
     response: z.object({}),
     errorCodes: ['NOT_FOUND'],
-    async handler(dependencies, { params, body }) {
-      await handlePixWebhook(dependencies, params.secret, body.pix);
+    checkAccess: ({ config }, params) =>
+      checkWebhookSecret(String(params.secret), config.PIX_WEBHOOK_SECRET),
+    async handler(dependencies, { body }) {
+      await handlePixWebhook(dependencies, body.pix);
       return {};
     },
   }),

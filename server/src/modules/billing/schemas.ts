@@ -42,7 +42,7 @@ const pixAmountSchema = z
   .regex(/^\d{1,10}\.\d{2}$/)
   .transform((amount) => Number(amount.replace('.', '')));
 
-const pixRefundSchema = z.object({ valor: pixAmountSchema, status: z.string().max(30) });
+const pixRefundSchema = z.object({ valor: pixAmountSchema, status: createTextSchema(30) });
 
 const pixTransferSchema = z.object({
   endToEndId: paymentRefSchema,
