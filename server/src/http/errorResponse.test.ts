@@ -27,6 +27,12 @@ it('answers invalid percent-encoding with VALIDATION_FAILED', async () => {
   expect(response).toMatchObject({ status: 400, body: { code: 'VALIDATION_FAILED' } });
 });
 
+it("answers an asset's unsatisfiable Range with VALIDATION_FAILED", async () => {
+  const response = await anonymousClient.get('/assets/page.css').set('Range', 'bytes=999999-');
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'VALIDATION_FAILED' } });
+});
+
 it('keeps the message of an unexpected error out of the response', () => {
   const response = buildErrorResponse(new Error('cpf=52998224725'), 'request-1', silentLogger);
 

@@ -34,10 +34,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
 
-    // Express throws URIError for a path parameter with invalid percent-encoding.
-    const cause =
-      error instanceof URIError ? new ApiError('VALIDATION_FAILED', 'Malformed URL path') : error;
+    // Express sets a 4xx `status` for invalid percent-encoding or an asset's unsatisfiable Range.
+    const cause = error.status < 500 ? new ApiError('VALIDATION_FAILED', error.message) : error;
     const body = buildErrorResponse(cause, String(request.id), logger);
-    response.status(STATUS_BY_ERROR_CODE[body.code]).json(body);
+    response.status(STATUS_BY_ERROR_CODE[body.code]).type('json').json(body);
   };
 }

@@ -78,12 +78,17 @@ export function definePublicRoute<
   Schemas extends InputSchemas,
   Response extends z.ZodType = z.ZodVoid,
 >(
-  route: RouteContract<Schemas, Response> & { handler: Handler<Input<Schemas>, NoInfer<Response>> },
+  route: RouteContract<Schemas, Response> & {
+    /** Throws to refuse the request before its body is read. */
+    checkAccess?: (dependencies: Dependencies, params: Request['params']) => void;
+    handler: Handler<Input<Schemas>, NoInfer<Response>>;
+  },
 ): Route {
   return {
     ...route,
     roles: 'public',
     async handleRequest(dependencies, request, readBody) {
+      route.checkAccess?.(dependencies, request.params);
       await readBody();
       return route.handler(dependencies, parseRequest(route.input, request));
     },

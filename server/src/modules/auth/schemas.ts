@@ -8,7 +8,11 @@ import {
   userSchema,
 } from '../accounts/schemas.js';
 
-const passwordSchema = z.string().normalize().max(128);
+const passwordSchema = z
+  .string()
+  .normalize()
+  .max(128)
+  .refine((password) => !password.includes('\0'), 'Contains a NUL');
 const newPasswordSchema = passwordSchema.min(8);
 const resetCodeSchema = z
   .string()
