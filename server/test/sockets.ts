@@ -3,8 +3,8 @@ import { onTestFinished } from 'vitest';
 import { serverUrl } from './testServer.js';
 
 /** Rejects with the handshake's error. The socket is closed when the test ends. */
-export async function connectSocket({ token }) {
-  const socket = io(serverUrl, {
+export async function connectSocket({ token }, url = serverUrl) {
+  const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
     reconnection: false,

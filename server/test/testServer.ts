@@ -8,13 +8,20 @@ import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/server.js';
 import { addMilliseconds } from '../src/utils/time.js';
 
+const ADDRESS_INDEX_TABLES = [
+  'cities',
+  'streets',
+  'street_segments',
+  'street_terms',
+  'address_points',
+];
 const START_TIME = new Date('2027-03-20T12:00:00-03:00');
 let now = START_TIME;
 
 export const mailer = { sendMail: vi.fn(async (_message) => {}) };
 export const faceDetector = { countFaces: vi.fn(async (_jpeg) => 1) };
 
-const database = await createTemporaryDatabase(inject('templateDatabaseName'));
+export const database = await createTemporaryDatabase(inject('templateDatabaseName'));
 const server = await startServer({
   config: parseConfig({
     ...DEVELOPMENT_ENVIRONMENT,
@@ -32,8 +39,8 @@ export const { db, clock } = dependencies;
 export const serverUrl = `http://localhost:${server.port}`;
 export const anonymousClient = supertest(serverUrl);
 
-export function createClient(token: string) {
-  return supertest.agent(serverUrl).auth(token, { type: 'bearer' });
+export function createClient(token: string, url = serverUrl) {
+  return supertest.agent(url).auth(token, { type: 'bearer' });
 }
 
 export function setClock(isoTime: string) {
@@ -44,11 +51,23 @@ export function advanceClock(durationMs: number) {
   now = addMilliseconds(now, durationMs);
 }
 
+// One statement, so that foreign keys are checked after every table is empty. TRUNCATE is slower.
+async function deleteUserData() {
+  const { rows } = await dependencies.pool.query(
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
+    [ADDRESS_INDEX_TABLES],
+  );
+  const deletions = rows.map(
+    ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,
+  );
+  await dependencies.pool.query(`with ${deletions.join()} select`);
+}
+
 beforeEach(async () => {
   now = START_TIME;
   mailer.sendMail.mockReset();
   faceDetector.countFaces.mockReset();
-  await dependencies.pool.query('truncate users, photos, rate_limits cascade');
+  await deleteUserData();
 });
 
 afterAll(async () => {

@@ -1,5 +1,6 @@
 // Accounts that are created through the API and can sign in with CREDENTIALS.
-import { anonymousClient, createClient } from '../testServer.js';
+import { anonymousClient, createClient, mailer } from '../testServer.js';
+import { createBuyer } from './users.js';
 
 export const CREDENTIALS = { email: 'ana@example.com', password: 'correct-password' };
 export const PROFILE = { name: 'Ana Souza', phone: '51998765432', role: 'buyer' };
@@ -20,4 +21,14 @@ export async function getSessionUser(request) {
 
 export function createPasswordUser(fields = {}) {
   return getSessionUser(signUp(fields));
+}
+
+export async function createUserWithResetCode() {
+  const user = await createBuyer();
+  await anonymousClient
+    .post('/auth/password-reset/request')
+    .send({ email: user.email })
+    .expect(204);
+  const [code] = mailer.sendMail.mock.lastCall[0].text.match(/\d{6}/);
+  return { ...user, code };
 }

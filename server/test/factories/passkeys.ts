@@ -1,10 +1,10 @@
-import { createAssertion, createAuthenticator, createRegistration } from '../authenticator.js';
+import { answerCeremony, createAuthenticator, readCeremony } from '../authenticator.js';
 import { anonymousClient } from '../testServer.js';
 import { CREDENTIALS, getSessionUser, PROFILE } from './accounts.js';
 
 // The verifier and challenge of RFC 7636, appendix B.
-const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
-const FLOW_REQUEST = {
+export const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
+export const FLOW_REQUEST = {
   codeChallenge: 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM',
   state: 'state-1',
   redirectUri: 'botija://passkey',
@@ -31,22 +31,13 @@ export function startAddFlow(user) {
 export async function openPage(startRequest) {
   const path = new URL((await startRequest.expect(200)).body.url).pathname;
   const { text, headers } = await anonymousClient.get(path).expect(200);
-  const [, ceremonyType] = text.match(/data-ceremony-type="(.+?)"/);
-  const [, options] = text.match(/data-options="(.+?)"/);
-  return {
-    path,
-    text,
-    headers,
-    ceremonyType,
-    options: JSON.parse(options.replaceAll('&quot;', '"')),
-  };
+  return { path, text, headers, ...readCeremony(text) };
 }
 
-export function submitCeremony({ path, ceremonyType, options }, authenticator) {
-  const createCredential = ceremonyType === 'registration' ? createRegistration : createAssertion;
+export function submitCeremony(page, authenticator) {
   return anonymousClient
-    .post(`${path}/${ceremonyType}`)
-    .send(createCredential(authenticator, options));
+    .post(`${page.path}/${page.ceremonyType}`)
+    .send(answerCeremony(authenticator, page));
 }
 
 export async function obtainCode(startRequest, authenticator = createAuthenticator()) {

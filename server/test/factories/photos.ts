@@ -13,3 +13,13 @@ export function createPhoto({ width = 64, height = 48 } = {}) {
     .jpeg()
     .toBuffer();
 }
+
+/** A small JPEG whose header declares 3,600 megapixels. */
+export async function createDecompressionBomb() {
+  const jpeg = await createPhoto();
+  // The start-of-frame segment holds the height at byte 5 and the width at byte 7.
+  const frameOffset = jpeg.indexOf('ffc0', 'hex');
+  jpeg.writeUInt16BE(60_000, frameOffset + 5);
+  jpeg.writeUInt16BE(60_000, frameOffset + 7);
+  return jpeg;
+}

@@ -1,6 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 import { countOutcomes, runConcurrently } from '../../../test/concurrency.js';
-import { getSessionUser, signIn } from '../../../test/factories/accounts.js';
+import {
+  createUserWithResetCode,
+  getSessionUser,
+  signIn,
+} from '../../../test/factories/accounts.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import {
   advanceClock,
@@ -23,13 +27,6 @@ function confirmReset({ email, code }) {
   return anonymousClient
     .post('/auth/password-reset/confirm')
     .send({ email, code, newPassword: 'new-password' });
-}
-
-async function createUserWithCode() {
-  const user = await createBuyer();
-  await requestReset(user).expect(204);
-  const [code] = mailer.sendMail.mock.lastCall[0].text.match(/\d{6}/);
-  return { ...user, code };
 }
 
 function submitWrongCodes({ email, code }, attemptCount) {
@@ -91,7 +88,7 @@ describe('requesting a code', () => {
 
 describe('confirming a code', () => {
   it('signs the user in', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
 
     const { client } = await getSessionUser(confirmReset(user));
 
@@ -99,7 +96,7 @@ describe('confirming a code', () => {
   });
 
   it('sets the new password', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
 
     await confirmReset(user);
 
@@ -107,7 +104,7 @@ describe('confirming a code', () => {
   });
 
   it("revokes the user's other tokens", async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
 
     await confirmReset(user);
 
@@ -115,7 +112,7 @@ describe('confirming a code', () => {
   });
 
   it('accepts a code typed with spaces', async () => {
-    const { email, code } = await createUserWithCode();
+    const { email, code } = await createUserWithResetCode();
 
     const response = await confirmReset({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)} ` });
 
@@ -123,7 +120,7 @@ describe('confirming a code', () => {
   });
 
   it('accepts a code once, also from concurrent requests', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
 
     const responses = await Promise.all([confirmReset(user), confirmReset(user)]);
 
@@ -131,56 +128,56 @@ describe('confirming a code', () => {
   });
 
   it('refuses a code after 15 minutes', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     advanceClock(15 * MINUTE_MS);
 
     expect((await confirmReset(user)).body.code).toBe('INVALID_RESET_CODE');
   });
 
   it("refuses another user's code", async () => {
-    const { code } = await createUserWithCode();
+    const { code } = await createUserWithResetCode();
     const { email } = await createBuyer();
 
     expect((await confirmReset({ email, code })).body.code).toBe('INVALID_RESET_CODE');
   });
 
   it('refuses a code that a newer request replaced', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await requestReset(user);
 
     expect((await confirmReset(user)).body.code).toBe('INVALID_RESET_CODE');
   });
 
   it('refuses a code after a password change', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await user.client.put('/me/password').send({ newPassword: 'changed-password' });
 
     expect((await confirmReset(user)).body.code).toBe('INVALID_RESET_CODE');
   });
 
   it('accepts the code after 4 wrong ones', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await submitWrongCodes(user, 4);
 
     expect((await confirmReset(user)).status).toBe(200);
   });
 
   it('refuses the code after 5 wrong ones', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await submitWrongCodes(user, 5);
 
     expect((await confirmReset(user)).body.code).toBe('INVALID_RESET_CODE');
   });
 
   it('limits an email and client address to 10 wrong codes', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await submitWrongCodes(user, 10);
 
     expect((await confirmReset(user)).body.code).toBe('RATE_LIMITED');
   });
 
   it('refuses a suspended user', async () => {
-    const user = await createUserWithCode();
+    const user = await createUserWithResetCode();
     await suspendUser(dependencies, user.email);
 
     expect((await confirmReset(user)).body.code).toBe('ACCOUNT_SUSPENDED');
@@ -188,9 +185,9 @@ describe('confirming a code', () => {
 });
 
 it('deletes only expired codes', async () => {
-  await createUserWithCode();
+  await createUserWithResetCode();
   advanceClock(15 * MINUTE_MS);
-  const user = await createUserWithCode();
+  const user = await createUserWithResetCode();
 
   await deleteExpiredResetCodes(dependencies);
 
