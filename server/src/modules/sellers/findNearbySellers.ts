@@ -6,26 +6,19 @@ import { PRESENCE_TIMEOUT_MINUTES } from './presence.js';
 import { presentDistance, roundCoordinate } from './publicPosition.js';
 import type { NearbyQuery, NearbySeller } from './schemas.js';
 
-// Parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
-//
-// `candidates` reads the GiST index in Mercator order, which can swap two sellers whose haversine
-// distances differ by under 0.2%. With 60 rows the 50 nearest are exact, unless more than 10 other
-// sellers are that close to the 50th's distance.
-//
-// The presence filter is a subtraction because `last_seen_at > …` makes the planner choose a
-// sequential scan once its statistics are stale.
-const NEARBY_SELLERS_SQL = `
+/**
+ * `candidatesSql` selects rows of seller_profiles that include the 50 nearest online sellers.
+ * Parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
+ */
+export function buildNearbySql(candidatesSql: string): string {
+  return `
   with candidates as (
     select user_id, vehicle, rating_avg, rating_count, last_lat, last_lng,
       2 * ${EARTH_RADIUS_KM} * asin(sqrt(least(1,
         sin(radians(last_lat - $1) / 2) ^ 2 +
         cos(radians($1)) * cos(radians(last_lat)) * sin(radians(last_lng - $2) / 2) ^ 2
       ))) as distance_km
-    from seller_profiles
-    where online and $4::timestamptz - last_seen_at < interval '${PRESENCE_TIMEOUT_MINUTES} minutes'
-    order by point(radians(last_lng), asinh(tan(radians(last_lat))))
-      <-> point(radians($2), asinh(tan(radians($1))))
-    limit 60
+    from (${candidatesSql}) profiles
   ), nearest as (
     select * from candidates where distance_km <= $3 order by distance_km limit 50
   )
@@ -46,6 +39,23 @@ const NEARBY_SELLERS_SQL = `
       ) item
     ) as "lowestGasItem"
   from nearest join users on users.id = nearest.user_id`;
+}
+
+// This reads the GiST index in Mercator order, which can swap two sellers whose haversine distances
+// differ by under 0.2%. With 60 rows the 50 nearest are exact, unless more than 10 other sellers are
+// that close to the 50th's distance.
+//
+// The presence filter is a subtraction because `last_seen_at > …` makes the planner choose a
+// sequential scan once its statistics are stale.
+const NEARBY_STATEMENT = {
+  name: 'nearby_sellers',
+  text: buildNearbySql(`
+    select * from seller_profiles
+    where online and $4::timestamptz - last_seen_at < interval '${PRESENCE_TIMEOUT_MINUTES} minutes'
+    order by point(radians(last_lng), asinh(tan(radians(last_lat))))
+      <-> point(radians($2), asinh(tan(radians($1))))
+    limit 60`),
+};
 
 /** Holds the exact position and distance. */
 type NearbyRow = Omit<NearbySeller, 'etaMinutes'>;
@@ -54,11 +64,11 @@ type NearbyRow = Omit<NearbySeller, 'etaMinutes'>;
 export async function findNearbySellers(
   { pool, clock }: Dependencies,
   { lat, lng, radiusKm, sizeLabel }: NearbyQuery,
+  statement = NEARBY_STATEMENT,
 ): Promise<Page<NearbySeller>> {
   const sizeFilter = sizeLabel ? normalizeSizeLabel(sizeLabel, 'gas') : null;
   const { rows } = await pool.query<NearbyRow>({
-    name: 'nearby_sellers',
-    text: NEARBY_SELLERS_SQL,
+    ...statement,
     values: [lat, lng, radiusKm, clock.getNow(), sizeFilter],
   });
   return { items: rows.map(presentNearbySeller).sort(compareSellers) };
