@@ -52,6 +52,8 @@ async function writeMarkers(): Promise<void> {
   ];
 
   for (const { name, sizeDp, content } of markers) {
+    // A browser gets only an asset's 1x file, so the fake map has sharp copies of its own.
+    await writePng(buildSvg(100, content), sizeDp * 3, `dev/fakes/images/marker-${name}.png`);
     for (const [scale, suffix] of Object.entries(SUFFIX_BY_SCALE)) {
       await writePng(
         buildSvg(100, content),

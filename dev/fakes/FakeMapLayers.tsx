@@ -13,6 +13,13 @@ const TILE_SOURCES = {
   dark: require('./images/map-tile-dark.png'),
 };
 
+const MARKER_SOURCES = {
+  home: require('./images/marker-home.png'),
+  seller: require('./images/marker-seller.png'),
+  scooterLeft: require('./images/marker-scooter-left.png'),
+  scooterRight: require('./images/marker-scooter-right.png'),
+};
+
 interface ViewportProps {
   /** The point at the centre of the view. */
   center: Point;
@@ -67,13 +74,13 @@ export function FakeMapLine({
 
 export function FakeMapMarker({ marker, point }: { marker: MapMarker; point: Point }): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const { source, size } = MARKER_IMAGES[marker.image];
+  const { size } = MARKER_IMAGES[marker.image];
   const image = (
     <View style={styles.image}>
       <Image
         accessible
         accessibilityLabel={marker.label}
-        source={source}
+        source={MARKER_SOURCES[marker.image]}
         style={{ width: size, height: size }}
       />
     </View>
