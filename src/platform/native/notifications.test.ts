@@ -56,6 +56,12 @@ async function startSellerWithPendingOffer(offer) {
   setAppState('background');
 }
 
+async function receiveNotification(fields) {
+  emitServerEvent('notification:new', buildNotification(fields));
+  // Android awaits its channel before it schedules the notification.
+  await new Promise(setImmediate);
+}
+
 function listRequests() {
   return scheduleNotificationAsync.mock.calls.map(([request]) => request);
 }
@@ -85,7 +91,7 @@ it('raises one notification for an offer that arrives by socket and by ping', as
   const offer = buildOrder();
   await startSellerWithPendingOffer(offer);
   emitServerEvent('offer:new', offer);
-  emitServerEvent('notification:new', buildNotification({ type: 'new_order', kind: 'new_offer' }));
+  await receiveNotification({ type: 'new_order', kind: 'new_offer' });
 
   await deliverPosition();
 
@@ -95,7 +101,7 @@ it('raises one notification for an offer that arrives by socket and by ping', as
 it("raises a buyer's notification with sound in the background", async () => {
   await startSignedInServices(buildUser(), PLATFORM);
 
-  emitServerEvent('notification:new', buildNotification({ title: 'On the way' }));
+  await receiveNotification({ title: 'On the way' });
 
   expect(listRequests()).toMatchObject([{ content: { title: 'On the way', sound: true } }]);
 });
@@ -104,7 +110,7 @@ it('raises no notification in the foreground', async () => {
   await startSignedInServices(buildUser(), PLATFORM);
   setAppState('active');
 
-  emitServerEvent('notification:new', buildNotification());
+  await receiveNotification();
 
   expect(listRequests()).toEqual([]);
 });
@@ -112,7 +118,7 @@ it('raises no notification in the foreground', async () => {
 it('raises no notification after signing out', async () => {
   await endSession(await startSignedInServices(buildUser(), PLATFORM));
 
-  emitServerEvent('notification:new', buildNotification());
+  await receiveNotification();
 
   expect(listRequests()).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { MissingPermissionNotice } from '../../features/permissions/MissingPermissionNotice';
 import { usePermission } from '../../hooks/queries/permissions';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import type { Position } from '../../platform/types';
@@ -43,23 +43,14 @@ function NoSignalWarning(): ReactNode {
 
 function SilentOffersWarning(): ReactNode {
   const { t } = useTranslation();
-  const { status, requestPermission, openSettings } = usePermission('notifications');
-  if (status === undefined || status === 'granted') return null;
-
-  const isBlocked = status === 'blocked';
   return (
-    <Notice
+    <MissingPermissionNotice
+      permission="notifications"
       tone="warning"
       icon="notifications-off"
       title={t('dashboard.silentOffers.title')}
       message={t('dashboard.silentOffers.message')}
-    >
-      <Button
-        label={t(isBlocked ? 'common.openSettings' : 'dashboard.silentOffers.action')}
-        variant="outline"
-        size="small"
-        onPress={isBlocked ? openSettings : requestPermission}
-      />
-    </Notice>
+      requestLabel={t('dashboard.silentOffers.action')}
+    />
   );
 }
