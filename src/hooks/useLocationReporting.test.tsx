@@ -14,6 +14,7 @@ import { renderScreen } from '../../test/renderScreen';
 import { App } from '../App';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { nativeLocation } from '../platform/native/location';
+import { useSessionStore } from '../stores/session';
 import { startSession } from '../stores/sessionLifecycle';
 
 jest.mock('expo-location', () => jest.requireActual('../../test/fakeExpoLocation'));
@@ -34,8 +35,8 @@ async function launchWithRunningTask() {
 }
 
 /** Android keeps the services of a closed app and mounts a new root on them. */
-async function closeAndReopenApp(services) {
-  await screen.unmountAsync();
+function closeAndReopenApp(services) {
+  screen.unmount();
   render(
     <App services={services}>
       <RootNavigator />
@@ -64,7 +65,7 @@ it('starts the task at the return to the foreground after a launch in the backgr
   await launchApp();
   await screen.findByText("You're online");
 
-  await act(async () => setAppState('active'));
+  act(() => setAppState('active'));
 
   await waitFor(() => expect(isTaskRunning()).toBe(true));
 });
@@ -72,16 +73,17 @@ it('starts the task at the return to the foreground after a launch in the backgr
 it('stops the task when the app closes', async () => {
   await launchWithRunningTask();
 
-  await screen.unmountAsync();
+  screen.unmount();
 
   await waitFor(() => expect(isTaskRunning()).toBe(false));
 });
 
 it('shows sign-in after closing with "Remember me" off, although the task was running', async () => {
   const services = await launchWithRunningTask();
-  await act(() => startSession(services, buildSession(buildSellerUser()), false));
+  act(() => void startSession(services, buildSession(buildSellerUser()), false));
+  await waitFor(() => expect(useSessionStore.getState().isRemembered).toBe(false));
 
-  await closeAndReopenApp(services);
+  closeAndReopenApp(services);
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
@@ -89,7 +91,7 @@ it('shows sign-in after closing with "Remember me" off, although the task was ru
 it('shows the dashboard after closing with "Remember me" on', async () => {
   const services = await launchWithRunningTask();
 
-  await closeAndReopenApp(services);
+  closeAndReopenApp(services);
 
   expect(await screen.findByText("You're online")).toBeOnTheScreen();
 });
@@ -98,7 +100,7 @@ it('tells the seller when the server ends the session', async () => {
   await launchWithRunningTask();
   mockRoute(PING_ROUTE, buildErrorResponse('UNAUTHENTICATED', 401));
 
-  await act(() => deliverPosition());
+  act(() => void deliverPosition());
 
   expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });
@@ -108,7 +110,7 @@ it("shows an offer that arrives only in a ping's response", async () => {
   mockRoute('GET /orders', buildErrorResponse('SERVICE_UNAVAILABLE', 503));
   mockRoute(PING_ROUTE, buildPingResponse({ pendingOffers: [buildOrder()] }));
 
-  await act(() => deliverPosition());
+  act(() => void deliverPosition());
 
   expect(await screen.findByText('New order')).toBeOnTheScreen();
 });
@@ -118,7 +120,7 @@ it("shows that the server took the seller offline, from a ping's response", asyn
   mockRoute('GET /sellers/me', buildSellerProfile({ online: false }));
   mockRoute(PING_ROUTE, buildPingResponse({ online: false }));
 
-  await act(() => deliverPosition());
+  act(() => void deliverPosition());
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
