@@ -53,7 +53,7 @@ export const SIMULATED_SELLERS: SimulatedSellerSeed[] = [
     user: { name: 'João Becker', email: 'joao@botija.example', phone: '51990000103' },
     profile: { cpf: '90010020306', referralCode: 'JB6K9R', vehiclePlate: 'IWT2F08' },
     history: { deliveryCount: 58, averageStars: 4.6 },
-    position: { lat: -30.0146, lng: -51.1883 }, // Higienópolis, 3.0 km
+    position: { lat: -30.0355, lng: -51.2412 }, // Centro Histórico, 3.0 km
     catalog: [
       { ...GAS_13_KG, priceCents: 11_200, stock: 9 },
       { ...WATER_20_L, priceCents: 1400, stock: 14 },
@@ -63,7 +63,7 @@ export const SIMULATED_SELLERS: SimulatedSellerSeed[] = [
     user: { name: 'Rafael Dorneles', email: 'rafael@botija.example', phone: '51990000104' },
     profile: { cpf: '90010020489', referralCode: 'R3FD8N', vehiclePlate: 'JDA9H63' },
     history: { deliveryCount: 0, averageStars: 0 },
-    position: { lat: -30.0603, lng: -51.2252 }, // Menino Deus, 3.3 km
+    position: { lat: -30.021, lng: -51.1794 }, // Boa Vista, 3.3 km
     catalog: [
       { ...GAS_13_KG, priceCents: 10_500, stock: 2 },
       { ...WATER_20_L, priceCents: 1700, stock: 0 },
@@ -78,7 +78,7 @@ export const SIMULATED_SELLERS: SimulatedSellerSeed[] = [
       vehiclePlate: 'IYP5C77',
     },
     history: { deliveryCount: 83, averageStars: 4.7 },
-    position: { lat: -30.0578, lng: -51.1826 }, // Partenon, 3.8 km
+    position: { lat: -30.0463, lng: -51.1739 }, // Jardim Botânico, 3.8 km
     catalog: [
       { ...GAS_13_KG, priceCents: 11_800, stock: 15 },
       { ...GAS_5_KG, priceCents: 6200, stock: 7 },
@@ -94,7 +94,7 @@ export const SIMULATED_SELLERS: SimulatedSellerSeed[] = [
       vehiclePlate: 'IQL8A19',
     },
     history: { deliveryCount: 21, averageStars: 3.9 },
-    position: { lat: -30.028, lng: -51.1631 }, // Três Figueiras, 4.6 km
+    position: { lat: -30.0349, lng: -51.1627 }, // Três Figueiras, 4.6 km
     ignoresOffers: true,
     catalog: [
       { ...GAS_13_KG, priceCents: 12_500, stock: 30 },
