@@ -1,5 +1,6 @@
 import { createBuyer, createOnlineSeller } from './support/accounts';
-import { getButton, getField } from './support/controls';
+import { signIn } from './support/auth';
+import { getButton } from './support/controls';
 import { expect, test } from './support/test';
 
 function getStoreHeader(page, seller) {
@@ -19,11 +20,8 @@ test('a referral code opens the store of a seller outside the radius', async ({ 
 test('a link opened while signed out leads to the store after the sign-in', async ({ openApp }) => {
   const seller = await createOnlineSeller({ distanceKm: 20 });
   const page = await openApp(undefined, { path: `/seller/${seller.referralCode}` });
-  const { email, password } = await createBuyer();
-  await getField(page, 'auth.email').fill(email);
-  await getField(page, 'auth.password').fill(password);
 
-  await getButton(page, 'auth.signIn.action').click();
+  await signIn(page, await createBuyer());
 
   await expect(getStoreHeader(page, seller)).toBeVisible();
 });

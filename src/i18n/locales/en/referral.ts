@@ -1,7 +1,7 @@
 export const referral = {
   title: "Driver's code",
   heading: 'Order from a driver you trust',
-  message: "Their code opens their store, even if they're outside your search radius.",
+  message: "The code opens your driver's store, even outside your search radius.",
   codeLabel: 'Six-character code',
   format: '6 characters: letters and the digits 2 to 9',
   searching: 'Looking for your driver…',
