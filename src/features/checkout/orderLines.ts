@@ -3,7 +3,7 @@ import type { LineItem, OrderLine } from '../../stores/cart';
 export const MAX_LINE_COUNT = 20;
 export const MAX_LINE_QTY = 10;
 
-export type LineChange = 'removed' | 'outOfStock' | 'stockShort' | 'priceChanged';
+type LineChange = 'removed' | 'outOfStock' | 'stockShort' | 'priceChanged';
 
 /** A line as it can be ordered now. Its `qty` is 0 when the item is unavailable. */
 export interface CheckedLine extends OrderLine {

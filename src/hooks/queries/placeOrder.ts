@@ -9,7 +9,7 @@ import { storeOrder } from './orderCache';
 
 export const PLACE_ORDER_KEY = ['placeOrder'];
 
-export interface OrderAttempt {
+interface OrderAttempt {
   idempotencyKey: string;
   input: PlaceOrderInput;
 }

@@ -38,20 +38,20 @@ export function ProductCard(props: ProductCardProps): ReactNode {
         <ProductTile product={item} size={tileSize} isUnavailable={!canAdd} />
         {qty > 0 && <RemoveButton {...props} name={accessibleName} />}
       </View>
-      <View className={`gap-0.5 pl-1.5 pt-1 ${isWide ? 'flex-1' : 'grow'}`}>
+      <View className={`pl-1.5 pt-1 ${isWide ? 'flex-1' : 'grow'}`}>
         <Text variant="bodyStrong" color={color}>
           {item.name}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-1">
-          <Text variant="caption" color="textMuted">
-            {formatProductSize(item)}
-          </Text>
-          <StockBadge stock={item.stock} />
-        </View>
-        <View className="mt-auto flex-row flex-wrap items-center justify-end gap-x-1 pt-1.5">
-          <Text variant="button" color={color} className="grow">
-            {formatMoney(item.priceCents)}
-          </Text>
+        <Text variant="caption" color="textMuted">
+          {formatProductSize(item)}
+        </Text>
+        <View className="mt-auto flex-row flex-wrap items-end justify-end gap-1 pt-1">
+          <View className="grow items-start gap-0.5 pb-1">
+            <Text variant="button" color={color}>
+              {formatMoney(item.priceCents)}
+            </Text>
+            <StockBadge stock={item.stock} />
+          </View>
           <AddButton {...props} name={accessibleName} />
         </View>
       </View>
