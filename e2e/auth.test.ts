@@ -29,7 +29,7 @@ test('stays signed in after a restart when "Remember me" was left on', async ({ 
   await expect(getHomeTab(page)).toBeVisible();
 });
 
-test('fits the whole sign-in screen on a 360 x 640 phone', async ({ openApp }) => {
+test('fits the whole sign-in form on a 360 x 640 phone', async ({ openApp }) => {
   const page = await openApp(undefined, {
     beforeLoad: (page) => page.setViewportSize({ width: 360, height: 640 }),
   });

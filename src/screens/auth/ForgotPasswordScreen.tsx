@@ -7,12 +7,11 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../config/routes';
 import { createEmailSchema } from '../../features/forms/fieldSchemas';
-import { buildSupportUrl } from '../../features/support/SupportLink';
 import { useRequestResetCode } from '../../hooks/queries/auth';
 import { usePublicConfig } from '../../hooks/queries/publicConfig';
-import { openLink } from '../../services/links';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { SupportButton } from './SupportButton';
 
 export function ForgotPasswordScreen({
   navigation,
@@ -21,16 +20,15 @@ export function ForgotPasswordScreen({
   const { t } = useTranslation();
   const { data: config } = usePublicConfig();
 
+  if (config?.isPasswordResetEnabled === false) {
+    return <ResetUnavailable supportContact={config.supportContact} onBack={navigation.goBack} />;
+  }
   return (
     <AuthLayout title={t('auth.reset.request.title')} artwork="padlock">
-      {config?.isPasswordResetEnabled === false ? (
-        <ResetUnavailable supportContact={config.supportContact} onBack={navigation.goBack} />
-      ) : (
-        <CodeRequestForm
-          initialEmail={route.params.email}
-          onSent={(email) => navigation.navigate('ResetPassword', { ...route.params, email })}
-        />
-      )}
+      <CodeRequestForm
+        initialEmail={route.params.email}
+        onSent={(email) => navigation.navigate('ResetPassword', { ...route.params, email })}
+      />
     </AuthLayout>
   );
 }
@@ -82,20 +80,15 @@ function ResetUnavailable({ supportContact, onBack }: ResetUnavailableProps): Re
     : t('auth.reset.unavailable.withoutSupport');
 
   return (
-    <>
+    <AuthLayout title={t('auth.reset.request.title')} artwork="padlock" footer={null}>
       <Text role="heading" variant="subtitle">
         {t('auth.reset.unavailable.title')}
       </Text>
       <Text color="textMuted" className="-mt-2 mb-1">
         {message}
       </Text>
-      {supportContact !== null && (
-        <Button
-          label={t('common.support.action')}
-          onPress={() => openLink(buildSupportUrl(supportContact))}
-        />
-      )}
+      <SupportButton />
       <Button label={t('auth.reset.unavailable.back')} variant="outline" onPress={onBack} />
-    </>
+    </AuthLayout>
   );
 }

@@ -10,12 +10,12 @@ import { TextButton } from '../../components/TextButton';
 import { createFieldErrorHandler } from '../../features/forms/fieldErrors';
 import { createEmailSchema, createPasswordSchema } from '../../features/forms/fieldSchemas';
 import { PasswordField } from '../../features/forms/PasswordField';
-import { SupportLink } from '../../features/support/SupportLink';
 import { useSignIn } from '../../hooks/queries/auth';
 import { useStartPasskeySession } from '../../hooks/queries/passkeys';
 import { getFailureCode } from '../../services/api/errors';
 import { EmailField } from './EmailField';
 import { RememberMeRow } from './RememberMeRow';
+import { SupportButton } from './SupportButton';
 
 type CredentialsForm = UseFormReturn<{ email: string; password: string }>;
 
@@ -55,7 +55,7 @@ export function SignInForm({ form, rememberMe, onRememberMeChange }: SignInFormP
     <>
       {getFailureCode(lastAttempt.error) === 'ACCOUNT_SUSPENDED' && (
         <Notice tone="error" message={t('errors.ACCOUNT_SUSPENDED')}>
-          <SupportLink />
+          <SupportButton variant="outline" size="small" />
         </Notice>
       )}
       <EmailField

@@ -7,6 +7,7 @@ import { FormField } from '../../components/FormField';
 import { OptionTiles } from '../../components/OptionTiles';
 import { PhoneField } from '../../components/PhoneField';
 import { Text } from '../../components/Text';
+import { NameField } from '../../features/forms/NameField';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { SupportLink } from '../../features/support/SupportLink';
 import { formatCpf } from '../../utils/cpf';
@@ -42,16 +43,10 @@ function IdentityFields({ form }: { form: DetailsForm }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <FormField
+      <NameField
         control={form.control}
         name="name"
-        label={t('onboarding.details.name')}
         hint={t('onboarding.details.nameHint')}
-        icon="person-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('cpf')}
       />
       <FormField

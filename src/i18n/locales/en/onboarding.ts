@@ -3,7 +3,6 @@ export const onboarding = {
   details: {
     title: 'Your details',
     introduction: 'We check every driver before their first sale. Have your RG or CNH at hand.',
-    name: 'Full name',
     nameHint: "As on your document. It's locked after approval.",
     cpf: 'CPF',
     invalidCpf: "This CPF isn't valid. Check the 11 digits.",

@@ -6,7 +6,6 @@ export const onboarding: typeof english = {
     title: 'Seus dados',
     introduction:
       'Verificamos todo entregador antes da primeira venda. Tenha o RG ou a CNH em mãos.',
-    name: 'Nome completo',
     nameHint: 'Como no documento. Não dá para mudar depois.',
     cpf: 'CPF',
     invalidCpf: 'CPF inválido. Confira os 11 dígitos.',
