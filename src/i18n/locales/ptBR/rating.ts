@@ -19,7 +19,7 @@ export const rating: typeof english = {
   },
   comment: 'Comentário (opcional)',
   commentPlaceholder: 'O que seus vizinhos devem saber?',
-  commentIsPublic: 'O comentário é público, sem o seu nome.',
+  commentIsPublic: 'Fica público, sem o seu nome.',
   send: 'Enviar avaliação',
   sent: 'Valeu pela avaliação!',
   unavailable: 'Não dá para avaliar este pedido',

@@ -38,12 +38,12 @@ export const tracking: typeof english = {
   },
   accepted: {
     title: 'Pedido aceito',
-    estimate: 'Chega em uns {{minutes}} min',
+    estimate: 'Cerca de {{minutes}} min',
     message: '{{name}} aceitou',
   },
   on_the_way: {
     title: 'Saiu para entrega',
-    estimate: 'Chega em uns {{minutes}} min',
+    estimate: 'Cerca de {{minutes}} min',
     message: '{{name}} está a caminho',
   },
   arriving: 'Está chegando',
