@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { OfferHost } from '../features/offers/OfferHost';
+import { useOrderHistorySync } from '../hooks/queries/orders';
 import { useProofUploader } from '../hooks/queries/unsentProof';
 import { useLocationReporting } from '../hooks/useLocationReporting';
-import { useOrderHistorySync } from '../hooks/queries/orders';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BillScreen } from '../screens/billing/BillScreen';
 import { CatalogItemScreen } from '../screens/catalog/CatalogItemScreen';
