@@ -7,7 +7,6 @@ import { startJobs } from '../src/jobs/scheduler.js';
 import { startServer } from '../src/server.js';
 import { DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
-import { prepareDatabase } from './prepareDatabase.js';
 import { printingMailer } from './printingMailer.js';
 import { printInstructions } from './printInstructions.js';
 import { seedDatabase } from './seed/seedDatabase.js';
@@ -23,7 +22,6 @@ async function startDevelopmentServer(): Promise<void> {
     LOG_LEVEL: 'warn',
     ...process.env,
   });
-  await prepareDatabase();
 
   const { port, dependencies } = await startServer({
     config,

@@ -1,10 +1,11 @@
 import pg from 'pg';
+import { describeError } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { loadBundledIndex } from '../src/modules/geocoding/loadBundledIndex.js';
 import { DEVELOPMENT_DATABASE_URL, runMaintenanceQuery } from './databases.js';
 
 /** Creates the development database if it is missing, and brings it up to date. */
-export async function prepareDatabase(): Promise<void> {
+async function prepareDatabase(): Promise<void> {
   const databaseName = decodeURI(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1));
   const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
     databaseName,
@@ -26,4 +27,11 @@ function throwConnectionError(error: unknown): never {
       ? `PostgreSQL at ${host} refused the connection (${error.message}): set DATABASE_URL to postgres://USER:PASSWORD@${host}/botija.`
       : `No PostgreSQL server answers at ${host}: start one, or set DATABASE_URL to its address.`,
   );
+}
+
+try {
+  await prepareDatabase();
+} catch (error) {
+  console.error(describeError(error));
+  process.exit(1);
 }
