@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 const APP_PORT = process.env.E2E_APP_PORT ?? '8090';
@@ -21,7 +22,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each worker runs a server with its own database connections.
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+const HIDE_METRO_BADGE = '.__expo_fast_refresh { display: none !important; }';
+
 /** Saves the page in both themes under screenshots/, and checks each with axe-core. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -8,6 +10,7 @@ export async function captureScreen(page: Page, name: string) {
     await waitForStableLayout(page);
     await page.screenshot({
       path: `screenshots/${test.info().project.name}/${name}-${colorScheme}.png`,
+      style: HIDE_METRO_BADGE,
     });
     expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }

@@ -7,7 +7,7 @@ import { createFaceDetector } from '../../src/adapters/faceDetector.js';
 import { parseConfig } from '../../src/config.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { loadBundledIndex } from '../../src/modules/geocoding/loadBundledIndex.js';
-import { startServer } from '../../src/server.js';
+import { startServer, type RunningServer } from '../../src/server.js';
 import { createTemporaryDatabase } from '../databases.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../environment.js';
 import { clock, commands, mailer } from './commands.js';
@@ -26,36 +26,40 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
+async function startTestServer(databaseUrl: string): Promise<RunningServer> {
+  await migrateDatabase(databaseUrl);
+  await loadBundledIndex(databaseUrl);
+
+  const port = await findFreePort();
+  const config = parseConfig({
+    ...DEVELOPMENT_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    PORT: String(port),
+    PUBLIC_URL: `http://localhost:${port}`,
+    PASSKEY_EXTRA_REDIRECT_URI: `${process.env.APP_URL}/passkey`,
+    LOG_LEVEL: 'error',
+  });
+  const middleware = [cors({ maxAge: 600 })];
+  return startServer({ config, clock, mailer, faceDetector: createFaceDetector(), middleware });
+}
+
+async function serveCommandsUntilDisconnect({ dependencies }: RunningServer): Promise<void> {
+  process.on('message', ({ id, name, argument }: CommandRequest) => {
+    commands[name](dependencies, argument).then(
+      (result) => process.send?.({ id, result }),
+      (error: unknown) => process.send?.({ id, error: String(error) }),
+    );
+  });
+  process.send?.({ url: dependencies.config.PUBLIC_URL });
+  await once(process, 'disconnect');
+}
+
 const database = await createTemporaryDatabase();
-await migrateDatabase(database.url);
-await loadBundledIndex(database.url);
-
-const port = await findFreePort();
-const config = parseConfig({
-  ...DEVELOPMENT_ENVIRONMENT,
-  DATABASE_URL: database.url,
-  PORT: String(port),
-  PUBLIC_URL: `http://localhost:${port}`,
-  PASSKEY_EXTRA_REDIRECT_URI: `${process.env.APP_URL}/passkey`,
-  LOG_LEVEL: 'error',
-});
-const server = await startServer({
-  config,
-  clock,
-  mailer,
-  faceDetector: createFaceDetector(),
-  middleware: [cors({ maxAge: 600 })],
-});
-
-process.on('message', ({ id, name, argument }: CommandRequest) => {
-  commands[name](server.dependencies, argument).then(
-    (result) => process.send?.({ id, result }),
-    (error: unknown) => process.send?.({ id, error: String(error) }),
-  );
-});
-process.once('disconnect', async () => {
+try {
+  const server = await startTestServer(database.url);
+  await serveCommandsUntilDisconnect(server);
   await server.close();
+} finally {
   await database.drop();
-  process.exit();
-});
-process.send?.({ url: config.PUBLIC_URL });
+}
+process.exit();
