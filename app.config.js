@@ -51,6 +51,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/app.png',
   primaryColor: BRAND_COLOR,
+  updates: { enabled: false },
   locales: {
     'pt-BR': { ios: buildUsageDescriptions('pt-BR') },
     en: { ios: buildUsageDescriptions('en') },
