@@ -4,6 +4,7 @@ import { addresses } from '../../db/schema/addresses.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies, ServiceContext } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { hasFieldValues } from '../../utils/objects.js';
 import { lockUser } from '../accounts/users.js';
 import type { Address, AddressInput, AddressUpdate } from './schemas.js';
 
@@ -18,21 +19,23 @@ export function listAddresses({ db }: ServiceContext, userId: string): Promise<A
     .orderBy(desc(addresses.isDefault), desc(addresses.sequence));
 }
 
+/** A repeated request returns the address that the first one saved. */
 export function createAddress(
   dependencies: Dependencies,
   userId: string,
-  input: AddressInput,
+  { isDefault = false, ...input }: AddressInput,
 ): Promise<Address> {
+  const fields = { complement: null, deliveryInstructions: null, ...input, userId };
   return runInTransaction(dependencies, async (transaction) => {
-    const addressCount = (await lockAddresses(transaction, userId)).length;
-    if (addressCount >= MAX_ADDRESS_COUNT) {
+    const savedAddresses = await lockAddresses(transaction, userId);
+    const identicalAddress = savedAddresses.find((address) => hasFieldValues(address, fields));
+    if (!identicalAddress && savedAddresses.length >= MAX_ADDRESS_COUNT) {
       throw new ApiError('ADDRESS_LIMIT_REACHED', `The limit is ${MAX_ADDRESS_COUNT} addresses`);
     }
 
-    const isDefault = addressCount === 0 || input.isDefault === true;
-    if (isDefault) await clearDefaultAddress(transaction, userId);
-    const values = { ...input, userId, isDefault };
-    return getOnlyRow(await transaction.db.insert(addresses).values(values).returning());
+    const address = identicalAddress ?? (await insertAddress(transaction, fields));
+    const becomesDefault = isDefault || savedAddresses.length === 0;
+    return becomesDefault ? setDefaultAddress(transaction, address) : address;
   });
 }
 
@@ -87,15 +90,20 @@ async function lockAddress(
   return { address, nextDefault: address.isDefault ? newestOtherAddress : undefined };
 }
 
-async function clearDefaultAddress({ db }: Transaction, userId: string): Promise<void> {
-  await db
-    .update(addresses)
-    .set({ isDefault: false })
-    .where(and(eq(addresses.userId, userId), addresses.isDefault));
+async function insertAddress(
+  { db }: Transaction,
+  fields: Omit<Address, 'id' | 'isDefault'>,
+): Promise<Address> {
+  const values = { ...fields, isDefault: false };
+  return getOnlyRow(await db.insert(addresses).values(values).returning());
 }
 
 // Two statements, because PostgreSQL checks the unique index after each row.
-async function setDefaultAddress(transaction: Transaction, { id, userId }: Address): Promise<void> {
-  await clearDefaultAddress(transaction, userId);
-  await transaction.db.update(addresses).set({ isDefault: true }).where(eq(addresses.id, id));
+async function setDefaultAddress({ db }: Transaction, address: Address): Promise<Address> {
+  await db
+    .update(addresses)
+    .set({ isDefault: false })
+    .where(and(eq(addresses.userId, address.userId), addresses.isDefault));
+  await db.update(addresses).set({ isDefault: true }).where(eq(addresses.id, address.id));
+  return { ...address, isDefault: true };
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createAcceptedOrder, getOrder } from '../../../test/factories/orders.js';
 import {
   createApprovedSeller,
@@ -61,9 +62,17 @@ describe('creating', () => {
     expect(Object.keys(body.fieldErrors)).toEqual([`items.0.${field}`]);
   });
 
+  it('stores one item when the request is repeated', async () => {
+    const seller = await createDraftSeller();
+
+    await runConcurrently(2, () => saveItems(seller, [{ ...WATER, sizeLabel: '20l' }]).expect(200));
+
+    expect(await listItems(seller)).toMatchObject([WATER]);
+  });
+
   it('refuses the 101st item', async () => {
     const seller = await createDraftSeller();
-    await saveItems(seller, Array(100).fill(WATER));
+    await saveItems(seller, Array(100).fill({ ...WATER, sizeLabel: '10 L' }));
 
     const response = await saveItems(seller, [WATER]);
 
@@ -72,8 +81,9 @@ describe('creating', () => {
 
   it('stops at 100 items under concurrent requests', async () => {
     const seller = await createDraftSeller();
+    const batches = Array.from({ length: 8 }, (_, stock) => Array(25).fill({ ...WATER, stock }));
 
-    await Promise.all(Array.from({ length: 8 }, () => saveItems(seller, Array(25).fill(WATER))));
+    await Promise.all(batches.map((items) => saveItems(seller, items)));
 
     expect(await listItems(seller)).toHaveLength(100);
   });

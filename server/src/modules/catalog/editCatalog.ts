@@ -4,10 +4,13 @@ import { catalogItems } from '../../db/schema/catalog.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { hasFieldValues } from '../../utils/objects.js';
 import { lockSellerProfile } from '../sellers/profile.js';
 import { listCatalog } from './listCatalog.js';
 import { normalizeSizeLabel } from './normalizeSizeLabel.js';
 import { MAX_CATALOG_ITEM_COUNT, type CatalogItem, type CatalogItemInput } from './schemas.js';
+
+type SellerItemInput = CatalogItemInput & { sellerId: string };
 
 /** Creates the items without an `id` and updates the others. One refusal saves none of them. */
 export function saveCatalogItems(
@@ -18,7 +21,12 @@ export function saveCatalogItems(
   return runInTransaction(dependencies, async (transaction) => {
     // Every writer of this seller's items holds this lock, so the count below is final.
     await lockSellerProfile(transaction, sellerId);
-    for (const item of items) await saveItem(transaction, sellerId, item);
+    const { items: storedItems } = await listCatalog(transaction, sellerId);
+    for (const item of items) {
+      const sizeLabel = normalizeSizeLabel(item.sizeLabel, item.category);
+      const saveItem = item.id === undefined ? createItem : updateItem;
+      await saveItem(transaction, storedItems, { ...item, sellerId, sizeLabel });
+    }
 
     const catalog = await listCatalog(transaction, sellerId);
     if (catalog.items.length > MAX_CATALOG_ITEM_COUNT) {
@@ -39,46 +47,39 @@ export function deleteCatalogItem(
 ): Promise<Page<CatalogItem>> {
   return runInTransaction(dependencies, async (transaction) => {
     await lockSellerProfile(transaction, sellerId);
-    const item = await lockOwnItem(transaction, sellerId, itemId);
-    await transaction.db.delete(catalogItems).where(eq(catalogItems.id, item.id));
+    const { rowCount } = await transaction.db
+      .delete(catalogItems)
+      .where(and(eq(catalogItems.id, itemId), eq(catalogItems.sellerId, sellerId)));
+    if (rowCount === 0) throw new ApiError('NOT_FOUND', `catalogItemId=${itemId} does not exist`);
     return listCatalog(transaction, sellerId);
   });
 }
 
-async function saveItem(
-  transaction: Transaction,
-  sellerId: string,
-  { id, version, ...input }: CatalogItemInput,
+/** Skips an item that is already stored, since the app repeats a request whose response was lost. */
+async function createItem(
+  { db }: Transaction,
+  storedItems: CatalogItem[],
+  { version, ...fields }: SellerItemInput,
 ): Promise<void> {
-  const fields = { ...input, sizeLabel: normalizeSizeLabel(input.sizeLabel, input.category) };
-  if (id === undefined) {
-    await transaction.db.insert(catalogItems).values({ ...fields, sellerId });
-    return;
-  }
+  if (storedItems.some((item) => hasFieldValues(item, fields))) return;
+  await db.insert(catalogItems).values(fields);
+}
 
-  const storedItem = await lockOwnItem(transaction, sellerId, id);
+async function updateItem(
+  { db }: Transaction,
+  storedItems: CatalogItem[],
+  { id, version, ...fields }: SellerItemInput,
+): Promise<void> {
+  const storedItem = storedItems.find((item) => item.id === id);
+  if (!storedItem) throw new ApiError('NOT_FOUND', `catalogItemId=${id} does not exist`);
   if (storedItem.version !== version) {
     throw new ApiError(
       'CATALOG_ITEM_CHANGED',
       `catalogItemId=${id}: version ${version} differs from the stored ${storedItem.version}`,
     );
   }
-  await transaction.db
+  await db
     .update(catalogItems)
     .set({ ...fields, version: version + 1 })
-    .where(eq(catalogItems.id, id));
-}
-
-async function lockOwnItem(
-  { db }: Transaction,
-  sellerId: string,
-  itemId: string,
-): Promise<CatalogItem> {
-  const [item] = await db
-    .select()
-    .from(catalogItems)
-    .where(and(eq(catalogItems.id, itemId), eq(catalogItems.sellerId, sellerId)))
-    .for('update');
-  if (!item) throw new ApiError('NOT_FOUND', `catalogItemId=${itemId} does not exist`);
-  return item;
+    .where(eq(catalogItems.id, storedItem.id));
 }
