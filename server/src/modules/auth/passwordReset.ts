@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/queries.js';
+import { passkeys } from '../../db/schema/passkeys.js';
 import { sessions, users } from '../../db/schema/users.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -60,6 +61,8 @@ export async function confirmPasswordReset(
         .returning(),
     );
     await consumeResetCode(transaction, resetCode);
+    // Whoever had access before the reset may have added a passkey.
+    await transaction.db.delete(passkeys).where(eq(passkeys.userId, user.id));
     await revokeSessions(transaction, eq(sessions.userId, user.id));
     return createSession(transaction, user, input.rememberMe);
   });
