@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { sessions, users } from '../../db/schema/users.js';
+import { users } from '../../db/schema/users.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { revokeSessions } from '../auth/sessions.js';
 import { listOpenOrders } from '../orders/openOrders.js';
 import { lockSellerProfile } from '../sellers/profile.js';
-import { takeSellersOffline } from '../sellers/takeSellersOffline.js';
+import { deactivateUser } from './deactivateUser.js';
 import type { User } from './schemas.js';
 import { lockUser, presentUser } from './users.js';
 
@@ -23,8 +22,7 @@ export function requestDeletion(dependencies: Dependencies, userId: string): Pro
 
     const deletionRequestedAt = user.deletionRequestedAt ?? transaction.clock.getNow();
     await transaction.db.update(users).set({ deletionRequestedAt }).where(eq(users.id, userId));
-    if (user.role === 'seller') await takeSellersOffline(transaction, [userId]);
-    await revokeSessions(transaction, eq(sessions.userId, userId));
+    await deactivateUser(transaction, user);
   });
 }
 

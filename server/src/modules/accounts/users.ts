@@ -22,6 +22,15 @@ export async function lockUser({ db }: Transaction, userId: string): Promise<Use
   return getOnlyRow(await db.select().from(users).where(eq(users.id, userId)).for('no key update'));
 }
 
+/** Checks the account under the lock, since a suspension can commit after the request was authenticated. */
+export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
+  const { suspendedAt, deletionRequestedAt } = await lockUser(transaction, userId);
+  if (suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `userId=${userId} is suspended`);
+  if (deletionRequestedAt) {
+    throw new ApiError('FORBIDDEN', `userId=${userId} has a pending deletion request`);
+  }
+}
+
 export async function findUserByEmail(
   { db }: ServiceContext,
   email: string,

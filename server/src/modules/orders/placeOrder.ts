@@ -8,7 +8,7 @@ import { ApiError } from '../../errors.js';
 import { calculateDistanceKm, roundDistanceKm, type Coordinates } from '../../utils/geo.js';
 import { hashSha256 } from '../../utils/hash.js';
 import { addMilliseconds, SECOND_MS } from '../../utils/time.js';
-import { lockUser } from '../accounts/users.js';
+import { lockActiveUser } from '../accounts/users.js';
 import { getOnlinePosition } from '../sellers/presence.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import type { PlaceOrderInput } from './inputSchemas.js';
@@ -32,13 +32,7 @@ interface OrderRequest {
 export function placeOrder(dependencies: Dependencies, request: OrderRequest): Promise<Order> {
   return runInTransaction(dependencies, async (transaction) => {
     // The lock serializes a buyer's requests, for the idempotency check and the open order limit.
-    const buyer = await lockUser(transaction, request.buyerId);
-    if (buyer.suspendedAt) {
-      throw new ApiError('ACCOUNT_SUSPENDED', `userId=${buyer.id} was suspended`);
-    }
-    if (buyer.deletionRequestedAt) {
-      throw new ApiError('FORBIDDEN', `userId=${buyer.id} has a pending deletion request`);
-    }
+    await lockActiveUser(transaction, request.buyerId);
 
     const order =
       (await findOriginalOrder(transaction, request)) ?? (await createOrder(transaction, request));

@@ -13,6 +13,8 @@ import {
   updateSellerProfile,
 } from '../../../test/factories/sellers.js';
 import { clock } from '../../../test/testServer.js';
+import { clock, dependencies } from '../../../test/testServer.js';
+import { setAvailability } from './setAvailability.js';
 
 function goOnline(seller, position = { lat: -30.03, lng: -51.21 }) {
   return seller.client.put('/sellers/me/availability').send({ online: true, ...position });
@@ -62,6 +64,22 @@ describe('going online', () => {
       expect(response).toMatchObject({ status: 409, body: { code: 'SELLER_NOT_APPROVED' } });
     },
   );
+
+  it('is refused while a deletion request is pending', async () => {
+    const seller = await createApprovedSeller({ deletionRequestedAt: clock.getNow() });
+
+    const response = await goOnline(seller);
+
+    expect(response.body.code).toBe('FORBIDDEN');
+  });
+
+  it('is refused for a seller who was suspended after the request was authenticated', async () => {
+    const seller = await createApprovedSeller({ suspendedAt: clock.getNow() });
+
+    const result = setAvailability(dependencies, seller.id, { online: true, lat: -30, lng: -51 });
+
+    await expect(result).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
+  });
 
   it('is refused while billing is blocked', async () => {
     const seller = await createApprovedSeller();

@@ -4,6 +4,7 @@ import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Coordinates } from '../../utils/geo.js';
+import { lockActiveUser } from '../accounts/users.js';
 import { getSellerProfile, lockSellerProfile } from './profile.js';
 import type { AvailabilityInput, SellerProfile } from './schemas.js';
 import { takeSellersOffline } from './takeSellersOffline.js';
@@ -25,6 +26,7 @@ async function takeSellerOnline(
   sellerId: string,
   position: Coordinates,
 ): Promise<void> {
+  await lockActiveUser(transaction, sellerId);
   const { verification, billingBlocked } = await lockSellerProfile(transaction, sellerId);
   if (verification !== 'approved') {
     throw new ApiError('SELLER_NOT_APPROVED', `verification=${verification}, expected approved`);
