@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
+import { collectEvents, getPayloads } from '../../../test/events.js';
 import {
   createAcceptedOrder,
   createDeliveredOrder,
@@ -11,27 +11,9 @@ import {
 import { createOnlineSeller, updateCatalogItem } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { listNotificationKinds } from '../../../test/notifications.js';
-import { connectSocket, recordEvents } from '../../../test/sockets.js';
-import { dependencies } from '../../../test/testServer.js';
-import { notifyUsers } from '../notifications/notifyUsers.js';
 
 let buyer;
 let seller;
-
-/** The events that `user` receives from `action`. A final notification marks their end. */
-async function collectEvents(user, action) {
-  const events = recordEvents(await connectSocket(user));
-  await action();
-
-  const markerId = randomUUID();
-  await notifyUsers(dependencies, [{ userId: user.id, kind: 'order_expired', refId: markerId }]);
-  await expect.poll(() => events.at(-1)?.payload.refId).toBe(markerId);
-  return events.slice(0, -1);
-}
-
-function getPayloads(events, eventName) {
-  return events.filter(({ event }) => event === eventName).map(({ payload }) => payload);
-}
 
 beforeEach(async () => {
   buyer = await createBuyer();
@@ -88,6 +70,17 @@ it('emits a new version of a rated order', async () => {
     version: order.version + 1,
     rating: { stars: 4 },
   });
+});
+
+it('emits no update of a rated order to the seller', async () => {
+  const order = await createDeliveredOrder({ seller, buyer });
+
+  const events = await collectEvents(seller, () =>
+    buyer.client.post('/ratings').send({ orderId: order.id, stars: 1 }).expect(200),
+  );
+
+  const versions = getPayloads(events, 'order:update').map(({ version }) => version);
+  expect(versions).not.toContain(order.version + 1);
 });
 
 it('notifies the seller of an offer, with the order as refId', async () => {

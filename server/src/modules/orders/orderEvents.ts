@@ -10,16 +10,20 @@ export interface PartyNotifications {
 }
 
 /** The buyer's event is for their other devices, and for a request whose response was lost. */
-export function emitNewOrder({ realtime, clock }: ServiceContext, order: OrderDetails): void {
-  const now = clock.getNow();
-  realtime.emitToUser(order.sellerId, 'offer:new', presentOrder(order, 'seller', now));
-  realtime.emitToUser(order.buyerId, 'order:update', presentOrder(order, 'buyer', now));
+export function emitNewOrder(context: ServiceContext, order: OrderDetails): void {
+  const offer = presentOrder(order, 'seller', context.clock.getNow());
+  context.realtime.emitToUser(order.sellerId, 'offer:new', offer);
+  emitUpdateToBuyer(context, order);
 }
 
-export function emitOrderUpdate({ realtime, clock }: ServiceContext, order: OrderDetails): void {
-  const now = clock.getNow();
-  realtime.emitToUser(order.buyerId, 'order:update', presentOrder(order, 'buyer', now));
-  realtime.emitToUser(order.sellerId, 'order:update', presentOrder(order, 'seller', now));
+export function emitOrderUpdate(context: ServiceContext, order: OrderDetails): void {
+  emitUpdateToBuyer(context, order);
+  const sellerView = presentOrder(order, 'seller', context.clock.getNow());
+  context.realtime.emitToUser(order.sellerId, 'order:update', sellerView);
+}
+
+export function emitUpdateToBuyer({ realtime, clock }: ServiceContext, order: OrderDetails): void {
+  realtime.emitToUser(order.buyerId, 'order:update', presentOrder(order, 'buyer', clock.getNow()));
 }
 
 export async function notifyParties(

@@ -57,3 +57,11 @@ it('refuses a seller who is not approved', async () => {
 
   expect(response.body.code).toBe('NOT_FOUND');
 });
+
+it('refuses a suspended seller', async () => {
+  const suspendedSeller = await createOnlineSeller({ suspendedAt: clock.getNow() });
+
+  const response = await buyer.client.get(`/sellers/${suspendedSeller.id}/ratings`);
+
+  expect(response.body.code).toBe('NOT_FOUND');
+});

@@ -2,8 +2,10 @@ import { and, desc, eq } from 'drizzle-orm';
 import { buildCursorFilter, buildPage, PAGE_QUERY_LIMIT, type Page } from '../../db/pagination.js';
 import { ratings } from '../../db/schema/ratings.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
+import { users } from '../../db/schema/users.js';
 import type { ServiceContext } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { VISIBLE_SELLER_FILTER } from '../sellers/sellerDetail.js';
 import type { Review } from './schemas.js';
 
 export async function listReviews(
@@ -11,11 +13,12 @@ export async function listReviews(
   sellerId: string,
   cursor?: string,
 ): Promise<Page<Review>> {
-  const sellerCount = await db.$count(
-    sellerProfiles,
-    and(eq(sellerProfiles.userId, sellerId), eq(sellerProfiles.verification, 'approved')),
-  );
-  if (sellerCount === 0) throw new ApiError('NOT_FOUND', `sellerId=${sellerId} does not exist`);
+  const [seller] = await db
+    .select({ id: users.id })
+    .from(sellerProfiles)
+    .innerJoin(users, eq(users.id, sellerProfiles.userId))
+    .where(and(eq(users.id, sellerId), VISIBLE_SELLER_FILTER));
+  if (!seller) throw new ApiError('NOT_FOUND', `sellerId=${sellerId} does not exist`);
 
   const rows = await db
     .select()

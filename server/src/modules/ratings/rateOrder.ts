@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { lockOrder } from '../orders/locks.js';
 import { getOrderDetails, type OrderDetails, type OrderParty } from '../orders/orderDetails.js';
-import { emitOrderUpdate } from '../orders/orderEvents.js';
+import { emitUpdateToBuyer } from '../orders/orderEvents.js';
 import { isWithinRatingPeriod, RATING_PERIOD_DAYS } from './ratingPeriod.js';
 import type { Rating, RatingInput } from './schemas.js';
 
@@ -31,7 +31,8 @@ export function rateOrder(
       .update(orders)
       .set({ version: order.version + 1 })
       .where(eq(orders.id, order.id));
-    emitOrderUpdate(transaction, await getOrderDetails(transaction, buyer, order.id));
+    // An event to the seller would show which order, and so which buyer, the new review is from.
+    emitUpdateToBuyer(transaction, await getOrderDetails(transaction, buyer, order.id));
     return getOnlyRow(insertedRows);
   });
 }

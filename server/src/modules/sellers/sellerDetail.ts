@@ -11,7 +11,8 @@ import { getOnlinePosition } from './presence.js';
 import { presentDistance, roundCoordinate } from './publicPosition.js';
 import type { SellerDetail, StoreQuery } from './schemas.js';
 
-const IS_VISIBLE_TO_BUYERS = and(
+/** For a query that joins seller_profiles and users. */
+export const VISIBLE_SELLER_FILTER = and(
   eq(sellerProfiles.verification, 'approved'),
   isNull(users.suspendedAt),
   isNull(users.purgedAt),
@@ -53,7 +54,7 @@ async function getSellerDetail(
     .from(sellerProfiles)
     .innerJoin(users, eq(users.id, sellerProfiles.userId))
     .leftJoin(orders, and(eq(orders.sellerId, users.id), ACTIVE_ORDER_FILTER))
-    .where(and(filter, IS_VISIBLE_TO_BUYERS));
+    .where(and(filter, VISIBLE_SELLER_FILTER));
   if (!seller) throw new ApiError('NOT_FOUND', 'No approved seller has this id or referral code');
 
   const position = getOnlinePosition(seller.profile, context.clock.getNow());

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { collectEvents, getPayloads } from '../../../test/events.js';
 import {
   createAcceptedOrder,
   createDeliveredOrder,
@@ -14,11 +15,9 @@ import {
   sendPing,
 } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
-import { connectSocket, recordEvents, waitForEvent } from '../../../test/sockets.js';
 import { advanceClock, clock, db, dependencies } from '../../../test/testServer.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
-import { notifyUsers } from '../notifications/notifyUsers.js';
 import { cancelOpenOrders } from '../orders/cancelOpenOrders.js';
 
 let seller;
@@ -31,16 +30,8 @@ beforeEach(async () => {
 
 /** Sends a ping from `seller` and returns the `ping` payloads that `user` receives. */
 async function collectPings(user, pingOptions = {}) {
-  const socket = await connectSocket(user);
-  const events = recordEvents(socket);
-  await sendPing(seller, pingOptions).expect(200);
-
-  // A socket delivers events in order, so any ping arrives before this notification.
-  await Promise.all([
-    waitForEvent(socket, 'notification:new'),
-    notifyUsers(dependencies, [{ userId: user.id, kind: 'order_accepted', refId: user.id }]),
-  ]);
-  return events.filter(({ event }) => event === 'ping').map(({ payload }) => payload);
+  const events = await collectEvents(user, () => sendPing(seller, pingOptions).expect(200));
+  return getPayloads(events, 'ping');
 }
 
 function countBlockedQueries() {
