@@ -52,3 +52,8 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export function createValidationError(fieldErrors: Record<string, string>): ApiError {
+  const fieldNames = Object.keys(fieldErrors).join(', ');
+  return new ApiError('VALIDATION_FAILED', `Invalid fields: ${fieldNames}`, fieldErrors);
+}

@@ -61,3 +61,10 @@ export const coordinatesQuerySchema = z.object({
   lat: createQueryNumberSchema(latSchema),
   lng: createQueryNumberSchema(lngSchema),
 });
+
+export const optionalCoordinatesQuerySchema = coordinatesQuerySchema
+  .partial()
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ['lat'],
+    message: 'Expected both lat and lng, or neither',
+  });

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ApiError } from '../errors.js';
+import { createValidationError } from '../errors.js';
 
 /** Throws VALIDATION_FAILED with one message per invalid field. */
 export function parseInput<Schema extends z.ZodType>(
@@ -12,6 +12,5 @@ export function parseInput<Schema extends z.ZodType>(
   const fieldErrors = Object.fromEntries(
     result.error.issues.map((issue) => [issue.path.join('.') || 'body', issue.message]),
   );
-  const fieldNames = Object.keys(fieldErrors).join(', ');
-  throw new ApiError('VALIDATION_FAILED', `Invalid fields: ${fieldNames}`, fieldErrors);
+  throw createValidationError(fieldErrors);
 }

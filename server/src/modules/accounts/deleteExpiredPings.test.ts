@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { createOnTheWayOrder, deliverOrder } from '../../../test/factories/orders.js';
-import { createOnlineSeller } from '../../../test/factories/sellers.js';
-import { BUYER_POSITION } from '../../../test/factories/users.js';
-import { advanceClock, clock, db, dependencies } from '../../../test/testServer.js';
+import { createOnlineSeller, sendPing } from '../../../test/factories/sellers.js';
+import { advanceClock, db, dependencies } from '../../../test/testServer.js';
 import { locationPings } from '../../db/schema/pings.js';
 import { DAY_MS } from '../../utils/time.js';
 import { deleteExpiredPings } from './deleteExpiredPings.js';
@@ -10,7 +9,7 @@ import { deleteExpiredPings } from './deleteExpiredPings.js';
 async function createTrackedDelivery() {
   const seller = await createOnlineSeller();
   const order = await createOnTheWayOrder({ seller });
-  await seller.client.post('/sellers/me/location').send({ ...BUYER_POSITION, at: clock.getNow() });
+  await sendPing(seller);
   await deliverOrder(seller, order);
   return order;
 }

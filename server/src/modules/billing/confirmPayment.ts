@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { bills } from '../../db/schema/bills.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { getOutstandingCents } from './calculateBills.js';
 import { lockBill, recordPayment } from './payments.js';
 import type { MonthlyBill } from './schemas.js';
@@ -22,9 +22,7 @@ export function confirmPayment(
     const updatedBill = await recordPayment(transaction, bill, payment);
     // The bill stays unpaid only when `paymentRef` repeats an earlier short or refunded payment.
     if (updatedBill.status !== 'paid') {
-      throw new ApiError('VALIDATION_FAILED', 'Invalid fields: paymentRef', {
-        paymentRef: 'Already recorded for this bill',
-      });
+      throw createValidationError({ paymentRef: 'Already recorded for this bill' });
     }
     return updatedBill;
   });

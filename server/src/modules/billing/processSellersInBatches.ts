@@ -1,6 +1,6 @@
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { lockSellers } from '../orders/locks.js';
+import { lockSellerProfiles } from '../sellers/profile.js';
 
 // A seller's pings and orders wait while their batch holds the lock.
 const BATCH_SIZE = 200;
@@ -17,7 +17,7 @@ export async function processSellersInBatches(
   for (let offset = 0; offset < sellers.length; offset += BATCH_SIZE) {
     const sellerIds = sellers.slice(offset, offset + BATCH_SIZE).map((seller) => seller.id);
     await runInTransaction(dependencies, async (transaction) => {
-      await lockSellers(transaction, sellerIds);
+      await lockSellerProfiles(transaction, sellerIds);
       await processBatch(transaction, sellerIds);
     });
   }

@@ -1,6 +1,6 @@
 import { getStates } from '@brazilian-utils/brazilian-utils';
 import { z } from 'zod';
-import { coordinatesQuerySchema, createTextSchema } from '../../http/schemas.js';
+import { createTextSchema, optionalCoordinatesQuerySchema } from '../../http/schemas.js';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -8,13 +8,9 @@ export const stateCodeSchema = z
   .enum(getStates().map((state) => state.code))
   .meta({ id: 'StateCode' });
 
-export const searchQuerySchema = coordinatesQuerySchema
-  .partial()
-  .extend({ query: createTextSchema(MAX_QUERY_LENGTH).min(1) })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ['lng'],
-    message: 'Expected both lat and lng, or neither',
-  });
+export const searchQuerySchema = optionalCoordinatesQuerySchema.safeExtend({
+  query: createTextSchema(MAX_QUERY_LENGTH).min(1),
+});
 
 export const cityQuerySchema = z.object({ query: createTextSchema(MAX_QUERY_LENGTH).default('') });
 

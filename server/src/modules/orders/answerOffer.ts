@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { getSellerProfile } from '../sellers/profile.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import { cancelPendingOffers } from './cancelOpenOrders.js';
-import { applyCancellation } from './cancelOrder.js';
+import { applyCancellation } from './applyCancellation.js';
 import type { OrderParty } from './orderDetails.js';
 import { buildUnexpiredOfferFilter, isActiveStatus } from './orderStatus.js';
 import type { Order } from './schemas.js';

@@ -2,8 +2,8 @@ import { and, inArray } from 'drizzle-orm';
 import { orders, type OrderRow } from '../../db/schema/orders.js';
 import type { Transaction } from '../../db/transaction.js';
 import { lockUser } from '../accounts/users.js';
-import { applyCancellation } from './cancelOrder.js';
-import { lockSellers } from './locks.js';
+import { applyCancellation } from './applyCancellation.js';
+import { lockSellerProfiles } from '../sellers/profile.js';
 import { buildPartyFilter, type OrderParty } from './orderDetails.js';
 import { isActiveStatus, OPEN_ORDER_FILTER, PENDING_ORDER_FILTER } from './orderStatus.js';
 
@@ -12,7 +12,7 @@ export async function cancelPendingOffers(
   transaction: Transaction,
   sellerIds: string[],
 ): Promise<void> {
-  await lockSellers(transaction, sellerIds);
+  await lockSellerProfiles(transaction, sellerIds);
   const offers = await transaction.db
     .select()
     .from(orders)
@@ -33,12 +33,12 @@ export async function cancelOpenOrders(transaction: Transaction, user: OrderPart
 /** Blocks changes to the user's open orders, and the placement of new ones. */
 async function lockOpenOrders(transaction: Transaction, user: OrderParty): Promise<void> {
   if (user.role === 'seller') {
-    await lockSellers(transaction, [user.id]);
+    await lockSellerProfiles(transaction, [user.id]);
     return;
   }
   await lockUser(transaction, user.id);
   const sellerIds = (await findOpenOrders(transaction, user)).map((order) => order.sellerId);
-  await lockSellers(transaction, sellerIds);
+  await lockSellerProfiles(transaction, sellerIds);
 }
 
 async function findOpenOrders({ db }: Transaction, user: OrderParty): Promise<OrderRow[]> {

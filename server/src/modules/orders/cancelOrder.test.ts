@@ -9,8 +9,8 @@ import {
 import {
   createCatalogItem,
   createOnlineSeller,
-  getPositionAtDistance,
   getStock,
+  sendPing,
 } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { advanceClock, clock } from '../../../test/testServer.js';
@@ -18,11 +18,6 @@ import { MINUTE_MS } from '../../utils/time.js';
 
 let buyer;
 let seller;
-
-function sendPing() {
-  const ping = { ...getPositionAtDistance(1), at: clock.getNow() };
-  return seller.client.post('/sellers/me/location').send(ping).expect(200);
-}
 
 beforeEach(async () => {
   buyer = await createBuyer();
@@ -61,7 +56,7 @@ describe("a buyer's cancellation of an active order", () => {
 
   it('is refused until 10 minutes after the last ping', async () => {
     advanceClock(5 * MINUTE_MS);
-    await sendPing();
+    await sendPing(seller).expect(200);
     advanceClock(10 * MINUTE_MS - 1);
 
     const response = await buyer.client.post(`/orders/${order.id}/cancel`);
@@ -79,7 +74,7 @@ describe("a buyer's cancellation of an active order", () => {
 
   it('is refused until 45 minutes after acceptance while pings arrive', async () => {
     advanceClock(45 * MINUTE_MS - 1);
-    await sendPing();
+    await sendPing(seller).expect(200);
 
     const response = await buyer.client.post(`/orders/${order.id}/cancel`);
 
@@ -88,7 +83,7 @@ describe("a buyer's cancellation of an active order", () => {
 
   it('is seller_unresponsive 45 minutes after acceptance although pings arrive', async () => {
     advanceClock(45 * MINUTE_MS);
-    await sendPing();
+    await sendPing(seller).expect(200);
 
     const response = await buyer.client.post(`/orders/${order.id}/cancel`);
 

@@ -1,26 +1,16 @@
-import type { SQL } from 'drizzle-orm';
-import type { OrderRow } from '../../db/schema/orders.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { createValidationError } from '../../errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
+import { applyCancellation } from './applyCancellation.js';
 import type { CancelOrderInput } from './inputSchemas.js';
 import type { OrderDetails, OrderParty } from './orderDetails.js';
-import type { PartyNotifications } from './orderEvents.js';
-import { ACTIVE_ORDER_FILTER, isActiveStatus, PENDING_ORDER_FILTER } from './orderStatus.js';
+import { ACTIVE_ORDER_FILTER, PENDING_ORDER_FILTER } from './orderStatus.js';
 import type { Order } from './schemas.js';
-import { restoreStock } from './stock.js';
-import { runOrderAction, transitionOrder } from './transitionOrder.js';
+import { runOrderAction } from './transitionOrder.js';
 
 const PING_TIMEOUT_MS = 10 * MINUTE_MS;
 const DELIVERY_TIMEOUT_MS = 45 * MINUTE_MS;
-
-interface Cancellation extends Pick<OrderRow, 'cancelledBy' | 'cancelReason'> {
-  /** The condition that the order's row must meet. */
-  from: SQL;
-  cancelNote?: string | null;
-  notifications: PartyNotifications;
-}
 
 export function cancelOrder(
   dependencies: Dependencies,
@@ -35,30 +25,13 @@ export function cancelOrder(
   );
 }
 
-/** Also restores the stock of an active order. The caller read `order` under the seller's lock. */
-export async function applyCancellation(
-  transaction: Transaction,
-  order: OrderRow,
-  { from, notifications, ...cancelFields }: Cancellation,
-): Promise<OrderDetails> {
-  const cancelledOrder = await transitionOrder(transaction, order, {
-    from,
-    to: { status: 'cancelled', endedAt: transaction.clock.getNow(), ...cancelFields },
-    notifications,
-  });
-  if (isActiveStatus(order.status)) await restoreStock(transaction, order.items);
-  return cancelledOrder;
-}
-
 function cancelAsSeller(
   transaction: Transaction,
   order: OrderDetails,
   { reason, note }: CancelOrderInput,
 ): Promise<OrderDetails> {
   if (!reason) {
-    throw new ApiError('VALIDATION_FAILED', 'Invalid fields: reason', {
-      reason: 'Required from a seller',
-    });
+    throw createValidationError({ reason: 'Required from a seller' });
   }
   return applyCancellation(transaction, order, {
     from: ACTIVE_ORDER_FILTER,

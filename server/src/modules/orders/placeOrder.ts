@@ -12,7 +12,7 @@ import { lockActiveUser } from '../accounts/users.js';
 import { getOnlinePosition } from '../sellers/presence.js';
 import { assertSellerIsFree } from './assertSellerIsFree.js';
 import type { PlaceOrderInput } from './inputSchemas.js';
-import { lockSellers } from './locks.js';
+import { lockSellerProfiles } from '../sellers/profile.js';
 import { findOrderDetails, type OrderDetails } from './orderDetails.js';
 import { emitNewOrder, notifyParties } from './orderEvents.js';
 import { OPEN_ORDER_FILTER } from './orderStatus.js';
@@ -128,7 +128,7 @@ async function lockAvailableSeller(
   transaction: Transaction,
   sellerId: string,
 ): Promise<Coordinates> {
-  const [seller] = await lockSellers(transaction, [sellerId]);
+  const [seller] = await lockSellerProfiles(transaction, [sellerId]);
   if (!seller) throw new ApiError('NOT_FOUND', `sellerId=${sellerId} does not exist`);
 
   const position = getOnlinePosition(seller, transaction.clock.getNow());

@@ -1,3 +1,4 @@
+// The caller holds the seller's lock.
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { catalogItems } from '../../db/schema/catalog.js';
 import type { OrderRow } from '../../db/schema/orders.js';
@@ -11,7 +12,7 @@ const NEXT_VERSION = sql`${catalogItems.version} + 1`;
 
 /** Throws INSUFFICIENT_STOCK for a short or deleted item, which rolls back the other lines. */
 export async function decrementStock({ db }: Transaction, items: OrderItems): Promise<void> {
-  for (const { catalogItemId, qty } of sortInLockOrder(items)) {
+  for (const { catalogItemId, qty } of items) {
     const { rowCount } = await db
       .update(catalogItems)
       .set({ stock: sql`${catalogItems.stock} - ${qty}`, version: NEXT_VERSION })
@@ -27,14 +28,10 @@ export async function decrementStock({ db }: Transaction, items: OrderItems): Pr
 
 /** Skips an item that was deleted after the order was accepted. */
 export async function restoreStock({ db }: Transaction, items: OrderItems): Promise<void> {
-  for (const { catalogItemId, qty } of sortInLockOrder(items)) {
+  for (const { catalogItemId, qty } of items) {
     await db
       .update(catalogItems)
       .set({ stock: sql`${catalogItems.stock} + ${qty}`, version: NEXT_VERSION })
       .where(eq(catalogItems.id, catalogItemId));
   }
-}
-
-function sortInLockOrder(items: OrderItems): OrderItems {
-  return items.toSorted((a, b) => a.catalogItemId.localeCompare(b.catalogItemId));
 }

@@ -4,7 +4,7 @@ import { orders, type OrderRow } from '../../db/schema/orders.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { lockOrder } from './locks.js';
+import { lockOrder } from './lockOrder.js';
 import { findOrderDetails, type OrderDetails, type OrderParty } from './orderDetails.js';
 import { emitOrderUpdate, notifyParties, type PartyNotifications } from './orderEvents.js';
 import { presentOrder } from './presentOrder.js';

@@ -7,7 +7,7 @@ import {
 } from '../../db/schema/passkeys.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { ServiceContext } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { hashSha256 } from '../../utils/hash.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
 import { generateToken } from '../../utils/tokens.js';
@@ -25,7 +25,7 @@ export async function createFlow(
   newFlow: NewFlow,
 ): Promise<PasskeyFlow> {
   if (![APP_REDIRECT_URI, config.PASSKEY_EXTRA_REDIRECT_URI].includes(newFlow.redirectUri)) {
-    throw new ApiError('VALIDATION_FAILED', 'Invalid fields: redirectUri', {
+    throw createValidationError({
       redirectUri: `Expected ${APP_REDIRECT_URI} or PASSKEY_EXTRA_REDIRECT_URI`,
     });
   }

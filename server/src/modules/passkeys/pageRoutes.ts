@@ -23,10 +23,8 @@ export const passkeyPageRoutes = [
     responseContentType: 'text/html',
     // A popup returns its result through window.opener, which helmet's `same-origin` would clear.
     responseHeaders: { 'Cross-Origin-Opener-Policy': 'unsafe-none' },
-    handler(dependencies, { params, headers }) {
-      const browserLocale = headers['accept-language']?.startsWith('en') ? 'en' : 'pt-BR';
-      return renderPasskeyPage(dependencies, params.flowId, browserLocale);
-    },
+    handler: (dependencies, { params, getBrowserLocale }) =>
+      renderPasskeyPage(dependencies, params.flowId, getBrowserLocale()),
   }),
   definePublicRoute({
     method: 'post',

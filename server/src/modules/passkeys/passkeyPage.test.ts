@@ -51,7 +51,7 @@ it('explains an expired flow', async () => {
 it("explains an unknown flow in the browser's language", async () => {
   const response = await anonymousClient
     .get('/auth/passkey/flows/unknown')
-    .set('Accept-Language', 'en-US,en;q=0.9');
+    .set('Accept-Language', 'de,en;q=0.9');
 
   expect(response.text).toContain('<title>This page has expired');
 });

@@ -6,7 +6,7 @@ import { sellerProfiles } from '../../db/schema/sellers.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { lockOrder } from '../orders/locks.js';
+import { lockOrder } from '../orders/lockOrder.js';
 import { getOrderDetails, type OrderDetails, type OrderParty } from '../orders/orderDetails.js';
 import { emitUpdateToBuyer } from '../orders/orderEvents.js';
 import { isWithinRatingPeriod, RATING_PERIOD_DAYS } from './ratingPeriod.js';

@@ -6,6 +6,7 @@ import {
   createTextSchema,
   latSchema,
   lngSchema,
+  optionalCoordinatesQuerySchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { catalogItemSchema, sizeLabelSchema } from '../catalog/schemas.js';
@@ -51,12 +52,7 @@ export const nearbyQuerySchema = coordinatesQuerySchema.extend({
     .meta({ description: 'Restricts lowestGasItem to this size. Every seller stays listed.' }),
 });
 
-export const storeQuerySchema = coordinatesQuerySchema
-  .partial()
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ['lat'],
-    message: 'Expected both lat and lng, or neither',
-  });
+export const storeQuerySchema = optionalCoordinatesQuerySchema;
 
 export const referralCodeParamsSchema = z.object({
   code: createTextSchema(40).overwrite((code) => code.replaceAll(/\s/g, '').toUpperCase()),

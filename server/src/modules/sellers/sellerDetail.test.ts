@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createAcceptedOrder } from '../../../test/factories/orders.js';
 import {
   createCatalogItem,
@@ -23,9 +24,7 @@ async function createSellerWithCode(referralCode, fields = {}) {
 }
 
 function lookUpCodeRepeatedly(buyer, code, count) {
-  return Promise.all(
-    Array.from({ length: count }, () => buyer.client.get(`/sellers/by-code/${code}`)),
-  );
+  return runConcurrently(count, () => buyer.client.get(`/sellers/by-code/${code}`));
 }
 
 describe('by id', () => {

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { readFaceFixture } from '../../../test/factories/photos.js';
 import { createDraftSeller } from '../../../test/factories/sellers.js';
 import { submitVerification } from '../../../test/factories/verifications.js';
@@ -13,7 +14,7 @@ function checkSelfie(seller, selfie = SELFIE) {
 
 async function createSellerWithChecks(checkCount: number) {
   const seller = await createDraftSeller();
-  await Promise.all(Array.from({ length: checkCount }, () => checkSelfie(seller).expect(204)));
+  await runConcurrently(checkCount, () => checkSelfie(seller).expect(204));
   return seller;
 }
 

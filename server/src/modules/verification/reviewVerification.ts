@@ -4,7 +4,7 @@ import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { lockSellers } from '../orders/locks.js';
+import { lockSellerProfiles } from '../sellers/profile.js';
 import { generateUnusedReferralCode } from './referralCodes.js';
 import type { Verification } from './schemas.js';
 import { getVerification } from './verifications.js';
@@ -44,7 +44,7 @@ async function recordDecision(
   decision: Decision,
 ): Promise<Verification> {
   const { db, clock } = transaction;
-  await lockSellers(transaction, [sellerId]);
+  await lockSellerProfiles(transaction, [sellerId]);
   const { verification } = await getVerification(transaction, sellerId);
   if (verification !== 'pending_review') {
     throw new ApiError('ALREADY_REVIEWED', `sellerId=${sellerId} is already ${verification}`);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createPhoto, readFaceFixture } from '../../../test/factories/photos.js';
 import { createDraftSeller } from '../../../test/factories/sellers.js';
 import { createReviewer } from '../../../test/factories/users.js';
@@ -46,7 +47,7 @@ describe('the queue', () => {
   });
 
   it('continues after 20 entries at nextCursor', async () => {
-    await Promise.all(Array.from({ length: 20 }, () => createPendingSeller()));
+    await runConcurrently(20, createPendingSeller);
     const lastSeller = await createPendingSeller();
 
     const { nextCursor } = await getAsReviewer('/verifications');
