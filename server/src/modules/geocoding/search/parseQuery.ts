@@ -13,7 +13,8 @@ const COMPLEMENT =
 const NO_NUMBER = /(?<!\p{L})(?:s[/.]?n[º°o]?|sem n[uú]mero)(?!\p{L})/iu;
 // A bare "n" as the second word is a name: "Rua N 45".
 const NUMBER_MARKER = /(?:(?<!\p{L})n(?:\.?[º°]|r?o|r|[uú]m(?:ero)?)|(?<=\S \S+ )n)[.: ]*(?=\d)/giu;
-const SEPARATOR = /[,;]| bairro(?= )/i;
+// Words can lead up to the street: "moro na Rua Sarmento Leite", "Endereço: Av. Ipiranga".
+const SEPARATOR = /[,;:]| bairro(?= )| na (?=(?:r|rua|av|avenida)[. ]+\S)/i;
 // Not the digits of a name such as "B3" or "1º".
 const HOUSE_NUMBER = /(?<!\d| [a-z])\d{1,6}(?:-?[a-z](?![\p{L}\d]))?(?![\dºª°])/giu;
 

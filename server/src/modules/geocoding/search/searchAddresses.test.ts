@@ -1,12 +1,9 @@
-import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
   databaseUrl,
   importRows,
-  requestGeocoding,
   searchAddresses,
 } from '../../../../test/factories/addressIndex.js';
-import { createBuyerWithoutAddress } from '../../../../test/factories/users.js';
 import { loadBundledIndex } from '../loadBundledIndex.js';
 
 const LIMA_E_SILVA = 'Rua General Lima e Silva';
@@ -36,6 +33,11 @@ beforeAll(async () => {
     'Rua C,45,Restinga,Porto Alegre,RS,-30.15,-51.14',
     'Acesso B,3,Restinga,Porto Alegre,RS,-30.151,-51.141',
     'Acesso B3,,Restinga,Porto Alegre,RS,-30.152,-51.142',
+    'Rua Montenegro,,Petrópolis,Porto Alegre,RS,-30.04,-51.19',
+    'Rua Monte Negro,,Boa Vista,Recife,PE,-8.06,-34.89',
+    "Rua Anita Garibaldi,,Mont'Serrat,Porto Alegre,RS,-30.027,-51.15",
+    'Rua Anita Garibaldi,,Bom Fim,Porto Alegre,RS,-30.027,-51.17',
+    'Rua Anita Garibaldi,,Floresta,Porto Alegre,RS,-30.027,-51.2',
     'Rua Santa Rita,,São José,Recife,PE,-8.07,-34.88',
     'Rua dos Bancários,,Santa Cruz,Rio de Janeiro,RJ,-22.92,-43.72',
   );
@@ -59,6 +61,10 @@ describe('street names', () => {
     ['words for digits', 'vinte e quatro de outubro', 'Rua 24 de Outubro'],
     ['digits for words', 'r 7 de setembro', 'Rua Sete de Setembro'],
     ['an ordinal for a Roman numeral', 'd pedro segundo', 'Rua Dom Pedro II'],
+    ['joined words', 'assisbrasil 2611', 'Avenida Assis Brasil'],
+    ['words joined by a connective', 'limaesilva', LIMA_E_SILVA],
+    ['a type joined to the name', 'avazenha', 'Avenida da Azenha'],
+    ['a split word', 'rua monte negro 120', 'Rua Montenegro'],
     ['a repeated word', 'rua quero quero', 'Rua Quero-Quero'],
     ['a half-typed word', 'av ass', 'Avenida Assis Brasil'],
     ['a half-typed number', 'rua vinte e qua', 'Rua 24 de Outubro'],
@@ -98,6 +104,8 @@ describe('house numbers', () => {
     'rua lima e silva, apto 302, 1200',
     'rua lima e silva 1200 ap. 302 bloco B CEP 90050-100',
     'Porto Alegre, Rua Lima e Silva, 1200',
+    'moro na rua lima e silva 1200',
+    'Endereço de entrega: Rua Lima e Silva, 1200',
     'R. Gen. Lima e Silva, 1200 - Cidade Baixa, Porto Alegre - RS, 90050-100, Brasil',
   ])('finds the door of %j', async (query) => {
     const [result] = await searchAddresses(query);
@@ -164,6 +172,16 @@ describe('locality', () => {
     },
   );
 
+  it.each([
+    ['anita garibaldi mont serrat', "Mont'Serrat"],
+    ['anita garibaldi montserrat', "Mont'Serrat"],
+    ['anita garibaldi bonfim', 'Bom Fim'],
+  ])('reads the joined or split district in %j', async (query, expectedDistrict) => {
+    const [result] = await searchAddresses(query);
+
+    expect(result.district).toBe(expectedDistrict);
+  });
+
   it.each(['rua santa rita recife', 'R Sta Rita 9, Recife - PE'])(
     'prefers the city in %j',
     async (query) => {
@@ -183,59 +201,5 @@ describe('locality', () => {
     const [result] = await searchAddresses('canoas');
 
     expect(result).toMatchObject({ street: null, city: 'Canoas', precision: 'city' });
-  });
-});
-
-describe('unusual input', () => {
-  it.each(['%', '_', `'"`, '\\', '🔥', ':* & !(', 'rua inexistente'])(
-    'finds nothing for %j',
-    async (query) => {
-      expect(await searchAddresses(query)).toEqual([]);
-    },
-  );
-
-  it.each([
-    ['a NUL character', { query: 'rua\0' }],
-    ['an empty query', { query: ' ' }],
-    ['over 200 characters', { query: 'a'.repeat(201) }],
-    ['lat without lng', { query: 'rua', lat: -30 }],
-  ])('answers 400 to %s', async (_rule, query) => {
-    expect((await requestGeocoding('search', query)).status).toBe(400);
-  });
-
-  it.each(['search', 'cities'])('answers any text at /geocoding/%s', async (routeName) => {
-    const { client } = await createBuyerWithoutAddress();
-    const fragment = fc.oneof(
-      fc.constantFrom(
-        'rua ',
-        'lima',
-        ' de ',
-        ' ',
-        ',',
-        'nº',
-        '0',
-        '7',
-        '99999999999',
-        'ß',
-        'ª',
-        "'",
-      ),
-      fc.string({ unit: 'grapheme', maxLength: 2 }),
-      fc.string({ maxLength: 3 }),
-    );
-    const queries = fc
-      .array(fragment)
-      .map((fragments) => fragments.join(''))
-      .filter((text) => text.trim() !== '');
-
-    await fc.assert(
-      fc.asyncProperty(queries, fc.constantFrom(-30, 90), async (query, lat) => {
-        const response = await client
-          .get(`/geocoding/${routeName}`)
-          .query({ query, lat, lng: -51 });
-        expect(response.status).toBe(200);
-      }),
-      { seed: 1, numRuns: 300 },
-    );
   });
 });

@@ -8,6 +8,7 @@ import { findCorrections } from './corrections.js';
 import { locateMatches, type LocatedMatch } from './locateMatches.js';
 import { parseQuery, type Interpretation } from './parseQuery.js';
 import { compareByCost, rankCandidates, type Match } from './rankCandidates.js';
+import { findRespacedInterpretations } from './respacing.js';
 import { findScope } from './scope.js';
 import { buildRelaxedTsqueries, buildStrictTsqueries } from './tsqueries.js';
 
@@ -26,7 +27,7 @@ export async function searchAddresses(
   if (interpretations.length === 0) return [];
 
   const position = lat === undefined || lng === undefined ? null : { lat, lng };
-  const matches = await findMatches(dependencies, interpretations, position ?? LAUNCH_CITY);
+  const matches = await findMatches(dependencies, query, interpretations, position ?? LAUNCH_CITY);
   const maxCost = (matches[0]?.cost ?? 0) + MAX_COST_ABOVE_BEST;
   const closeMatches = matches.filter(({ cost }) => cost <= maxCost);
   const streets = sortMatches(await locateMatches(dependencies.pool, closeMatches));
@@ -44,6 +45,7 @@ export async function searchAddresses(
 /** Runs the slower, relaxed pass only when the strict pass leaves part of the query unmatched. */
 async function findMatches(
   { pool, db }: Dependencies,
+  query: string,
   interpretations: Interpretation[],
   origin: Coordinates,
 ): Promise<Match[]> {
@@ -56,10 +58,21 @@ async function findMatches(
   const matches = rankCandidates(candidates, interpretations, scope);
   if (matches[0]?.isConfident) return matches;
 
-  const corrections = await findCorrections(db, interpretations);
-  const tsqueries = buildRelaxedTsqueries(interpretations, scope, corrections);
-  const moreCandidates = await findCandidates(pool, tsqueries, scope);
-  return rankCandidates([...candidates, ...moreCandidates], interpretations, scope, corrections);
+  const [corrections, respaced] = await Promise.all([
+    findCorrections(db, interpretations),
+    findRespacedInterpretations(db, query),
+  ]);
+  const indexed = [
+    ...buildRelaxedTsqueries(interpretations, scope, corrections),
+    ...buildStrictTsqueries(respaced, scope).indexed,
+  ];
+  const moreCandidates = await findCandidates(pool, { indexed, nearby: [] }, scope);
+  return rankCandidates(
+    [...candidates, ...moreCandidates],
+    [...interpretations, ...respaced],
+    scope,
+    corrections,
+  );
 }
 
 function sortMatches(matches: LocatedMatch[]): LocatedMatch[] {

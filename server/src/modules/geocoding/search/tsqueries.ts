@@ -46,18 +46,15 @@ export function buildRelaxedTsqueries(
   interpretations: Interpretation[],
   scope: Scope,
   corrections: Corrections,
-): Tsqueries {
+): Tsqueries['indexed'] {
   const termLists = interpretations.map(({ streetTerms }) => streetTerms);
   const subsets = termLists.flatMap((terms) => selectSubsets(terms, RELAXED_SUBSETS));
   const names = termLists.map(getNameTerms).filter(isSelective);
-  return {
-    indexed: [
-      ...names.map((terms) => [buildAnyCityNamePrefixTsquery(terms)]),
-      ...termLists.flatMap(selectLeadingNames).map((terms) => [buildAnyCityNameTsquery(terms)]),
-      ...subsets.map((terms) => buildCityTsqueries(terms, scope, corrections)),
-    ],
-    nearby: [],
-  };
+  return [
+    ...names.map((terms) => [buildAnyCityNamePrefixTsquery(terms)]),
+    ...termLists.flatMap(selectLeadingNames).map((terms) => [buildAnyCityNameTsquery(terms)]),
+    ...subsets.map((terms) => buildCityTsqueries(terms, scope, corrections)),
+  ];
 }
 
 /** False for "rua" and "av a", which match a large share of a city's streets. */
