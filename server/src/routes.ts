@@ -9,6 +9,7 @@ import { healthRoutes } from './modules/health/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { passkeyRoutes } from './modules/passkeys/routes.js';
+import { publicConfigRoutes } from './modules/publicConfig/routes.js';
 import { ratingRoutes } from './modules/ratings/routes.js';
 import { sellerRoutes } from './modules/sellers/routes.js';
 import { trackingRoutes } from './modules/tracking/routes.js';
@@ -30,4 +31,5 @@ export const routes: Route[] = [
   ...billingRoutes,
   ...notificationRoutes,
   ...healthRoutes,
+  ...publicConfigRoutes,
 ];

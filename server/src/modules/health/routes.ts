@@ -13,16 +13,4 @@ export const healthRoutes = [
       return { status: 'ok' as const };
     },
   }),
-  definePublicRoute({
-    method: 'get',
-    path: '/config',
-    summary: "Get the operator's public settings",
-    response: z
-      .object({ supportContact: z.string().nullable(), isPasswordResetEnabled: z.boolean() })
-      .meta({ id: 'PublicConfig' }),
-    handler: ({ config, mailer }) => ({
-      supportContact: config.SUPPORT_CONTACT ?? null,
-      isPasswordResetEnabled: mailer !== null,
-    }),
-  }),
 ];
