@@ -2,8 +2,8 @@ import { and, inArray } from 'drizzle-orm';
 import { orders, type OrderRow } from '../../db/schema/orders.js';
 import type { Transaction } from '../../db/transaction.js';
 import { lockUser } from '../accounts/users.js';
-import { applyCancellation } from './applyCancellation.js';
 import { lockSellerProfiles } from '../sellers/profile.js';
+import { applyCancellation } from './applyCancellation.js';
 import { buildPartyFilter, type OrderParty } from './orderDetails.js';
 import { isActiveStatus, OPEN_ORDER_FILTER, PENDING_ORDER_FILTER } from './orderStatus.js';
 

@@ -12,7 +12,6 @@ import {
   listNearbySellers,
   updateSellerProfile,
 } from '../../../test/factories/sellers.js';
-import { clock } from '../../../test/testServer.js';
 import { clock, dependencies } from '../../../test/testServer.js';
 import { setAvailability } from './setAvailability.js';
 
