@@ -36,8 +36,13 @@ test('quick order: choices, sending and no connection', async ({ openApp }) => {
   await captureScreen(page, 'quick-order');
 
   await getButtonContaining(page, 'checkout.sheet.addWater', { price: '' }).click();
-  await page.getByRole('radio', { name: getText('common.paymentMethods.cash') }).click();
+  const cashOption = page.getByRole('radio', { name: getText('common.paymentMethods.cash') });
+  // For a control under the footer, Playwright would also scroll the sheet's clipped container.
+  await page.mouse.wheel(0, 1000);
+  await expect(cashOption).toBeInViewport({ ratio: 1 });
+  await cashOption.click();
   const changeField = getField(page, 'checkout.change.label');
+  await expect(page.getByText(getText('checkout.change.hint'))).toBeInViewport({ ratio: 1 });
   await changeField.fill('100');
   await getPlaceOrderButton(page).click();
   await expect(page.getByRole('alert')).toBeVisible();
