@@ -134,7 +134,7 @@ describe('a refusal', () => {
   it.each([
     ['PRICE_CHANGED', 'The price has changed', { catalog: [{ ...gas, priceCents: 12_000 }] }],
     ['INSUFFICIENT_STOCK', 'Not enough in stock', { catalog: [{ ...gas, stock: 1 }] }],
-    ['INSUFFICIENT_STOCK', 'Carlos has run out of this', { catalog: [] }],
+    ['INSUFFICIENT_STOCK', 'Carlos is out of stock', { catalog: [] }],
     ['SELLER_OFFLINE', 'Carlos is offline', { isOnline: false }],
     ['SELLER_BUSY', 'Carlos is on a delivery', { isBusy: true }],
     ['OPEN_ORDER_LIMIT_REACHED', 'Too many orders at once', {}],

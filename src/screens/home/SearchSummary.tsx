@@ -32,7 +32,7 @@ export function SearchSummary({ search }: SearchProps): ReactNode {
   );
 }
 
-function NoSellers({ search: { address, radiusKm, refreshSellers } }: SearchProps): ReactNode {
+function NoSellers({ search: { radiusKm, refreshSellers } }: SearchProps): ReactNode {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   return (
@@ -40,7 +40,7 @@ function NoSellers({ search: { address, radiusKm, refreshSellers } }: SearchProp
       artwork="scooter"
       size={isShortScreen ? 72 : undefined}
       title={t('home.empty.title')}
-      message={t('home.empty.message', { radiusKm, label: address.label })}
+      message={t('home.empty.message', { radiusKm })}
     >
       <SearchAgainButtons size={isShortScreen ? 'small' : 'medium'} onRetry={refreshSellers} />
     </EmptyState>

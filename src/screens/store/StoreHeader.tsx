@@ -44,7 +44,7 @@ export function StoreHeader({ seller, isLoading }: StoreHeaderProps): ReactNode 
 function AvailabilityBadge({ seller }: { seller: SellerDetail }): ReactNode {
   const { t } = useTranslation();
   if (!seller.isOnline) return <Badge tone="neutral" icon="moon" label={t('store.offline')} />;
-  return seller.isBusy && <Badge tone="warning" icon="time" label={t('store.busy')} />;
+  return seller.isBusy && <Badge tone="warning" icon="time" label={t('sellers.busy')} />;
 }
 
 function ShareButton({ seller: { name, referralCode } }: { seller: SellerDetail }): ReactNode {

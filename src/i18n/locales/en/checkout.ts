@@ -23,7 +23,7 @@ export const checkout = {
   lineChanges: {
     removed: 'No longer sold',
     outOfStock: 'Out of stock',
-    stockShort: 'Only {{stock}} in stock, not {{previousQty}}',
+    stockShort: 'You chose {{previousQty}}, only {{stock}} in stock',
     priceChanged: 'Was {{previousPrice}}, now {{price}}',
   },
   changes: {
@@ -55,7 +55,7 @@ export const checkout = {
       message: 'Wait a little, or pick another driver.',
     },
     outOfStock: {
-      title: '{{name}} has run out of this',
+      title: '{{name}} is out of stock',
       message: 'Pick another product or another driver.',
     },
   },

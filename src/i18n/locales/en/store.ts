@@ -3,7 +3,6 @@ export const store = {
   shareMessage: 'Order gas and water from {{name}} on Botijá with the code {{code}}: {{url}}',
   reviews: 'Reviews',
   offline: 'Offline',
-  busy: 'On a delivery',
   add: 'Add {{name}}',
   addAnother: 'Add {{name}}, {{qty}} in the cart',
   inStock: 'In stock',
@@ -16,5 +15,5 @@ export const store = {
     stock: 'Your cart already has all that is in stock.',
     lineCount: 'An order can have up to {{max}} different items.',
   },
-  empty: { title: 'Nothing on sale yet', message: '{{name}} has no products listed right now.' },
+  empty: { title: 'Nothing for sale yet', message: '{{name}} has no products listed right now.' },
 };

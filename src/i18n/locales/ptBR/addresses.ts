@@ -3,7 +3,7 @@ import type { addresses as english } from '../en/addresses';
 export const addresses: typeof english = {
   add: 'Adicionar endereço',
   kinds: { home: 'Casa', work: 'Trabalho', other: 'Outro' },
-  deliveryRow: { prompt: 'Diga ao entregador onde entregar', change: 'Trocar endereço' },
+  deliveryRow: { prompt: 'Onde você quer receber?', change: 'Trocar endereço' },
   list: {
     title: 'Endereço de entrega',
     saved: 'Endereços salvos',
@@ -90,7 +90,7 @@ export const addresses: typeof english = {
     district: 'Bairro',
     city: 'Cidade',
     state: 'UF',
-    stateError: 'Como RS ou SP',
+    stateError: 'Ex.: RS, SP',
     number: 'Número',
     numberError: 'Digite o número',
     noNumber: 'Meu endereço não tem número',

@@ -2,9 +2,9 @@ import type { cart as english } from '../en/cart';
 
 export const cart: typeof english = {
   title: 'Seu carrinho',
-  from: 'De {{name}}',
+  from: 'Loja de {{name}}',
   addMore: 'Mais itens',
-  subtotal: 'Subtotal, com entrega',
+  subtotal: 'Total com frete',
   keep: 'Manter meu carrinho',
   empty: {
     title: 'Seu carrinho está vazio',

@@ -11,7 +11,7 @@ export const checkout: typeof english = {
     newContainer: 'Vasilhame incluso',
     gasSize: 'Tamanho do botijão',
     addWater: 'Incluir água · {{price}}',
-    allProducts: 'Ver produtos',
+    allProducts: 'Ver loja',
   },
   change: {
     label: 'Troco para (opcional)',
@@ -20,12 +20,12 @@ export const checkout: typeof english = {
     exact: 'Valor exato, sem troco',
     due: '{{name}} vai levar {{amount}} de troco',
     tooLow: 'Digite pelo menos o total, {{total}}',
-    tooHigh: 'É alto demais para dar troco. Confira o valor.',
+    tooHigh: 'Valor alto demais para troco. Confira.',
   },
   lineChanges: {
     removed: 'Saiu do catálogo',
     outOfStock: 'Esgotado',
-    stockShort: 'Só {{stock}} em estoque, e não {{previousQty}}',
+    stockShort: 'Você pediu {{previousQty}}, mas só tem {{stock}}',
     priceChanged: 'Era {{previousPrice}}, agora {{price}}',
   },
   changes: {

@@ -46,8 +46,8 @@ export const home: typeof english = {
   },
   unavailable: {
     allBusy: 'Todos estão fazendo entregas',
-    noGas: 'Ninguém livre tem gás agora',
-    noGasOfSize: 'Ninguém livre tem gás de {{size}}',
+    noGas: 'Sem gás disponível agora',
+    noGasOfSize: 'Sem gás de {{size}} disponível',
     message: 'A lista se atualiza sozinha.',
   },
   refreshFailed: 'Lista sem atualizar desde {{time}}.',

@@ -2,7 +2,7 @@ import type { referral as english } from '../en/referral';
 
 export const referral: typeof english = {
   title: 'Código do entregador',
-  heading: 'Peça com quem você confia',
+  heading: 'Compre de quem você confia',
   message: 'O código abre a loja do seu entregador, mesmo fora do raio de busca.',
   codeLabel: 'Código de seis caracteres',
   format: '6 caracteres: letras e números de 2 a 9',

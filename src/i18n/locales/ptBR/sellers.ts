@@ -2,7 +2,7 @@ import type { sellers as english } from '../en/sellers';
 
 export const sellers: typeof english = {
   order: 'Pedir',
-  orderFrom: 'Pedir para {{name}}',
+  orderFrom: 'Pedir de {{name}}',
   openStoreHint: 'Abre a loja do entregador',
   deliveryIncluded: 'frete incluso',
   busy: 'Em entrega',

@@ -5,7 +5,6 @@ export const store: typeof english = {
   shareMessage: 'Peça gás e água de {{name}} no Botijá com o código {{code}}: {{url}}',
   reviews: 'Avaliações',
   offline: 'Offline',
-  busy: 'Em entrega',
   add: 'Adicionar {{name}}',
   addAnother: 'Adicionar {{name}}, {{qty}} no carrinho',
   inStock: 'Em estoque',
