@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
 import { mockPlaceOrder, mockSeller, waitForTracking } from '../../../test/checkout';
 import {
@@ -7,7 +7,7 @@ import {
   buildNearbySeller,
   buildOrder,
 } from '../../../test/factories';
-import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { setCart, useCartStore } from '../../stores/cart';
 import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
@@ -23,6 +23,15 @@ beforeEach(() => {
 
 async function openSheet() {
   await renderScreen('Home');
+  await pressButton('Order from Carlos Lima');
+}
+
+async function openSheetAfterExpiry(orderFields) {
+  mockRoute(
+    'GET /orders/order-0',
+    buildOrder({ id: 'order-0', sellerId: 'seller-0', status: 'expired', ...orderFields }),
+  );
+  await renderScreen('OrderTracking', { params: { orderId: 'order-0' } });
   await pressButton('Order from Carlos Lima');
 }
 
@@ -88,24 +97,42 @@ it("repeats an expired order's address, payment and quantity", async () => {
   const workAddress = buildAddress({ id: 'address-2', isDefault: false });
   const payment = { paymentMethod: 'cash', changeForCents: 25_000 };
   mockRoute('GET /addresses', { items: [buildAddress(), workAddress] });
-  mockRoute(
-    'GET /orders/order-0',
-    buildOrder({
-      id: 'order-0',
-      sellerId: 'seller-0',
-      status: 'expired',
-      addressSnapshot: workAddress,
-      items: [{ ...buildOrder().items[0], qty: 2 }],
-      ...payment,
-    }),
-  );
-  await renderScreen('OrderTracking', { params: { orderId: 'order-0' } });
 
-  await pressButton('Order from Carlos Lima');
+  await openSheetAfterExpiry({
+    addressSnapshot: workAddress,
+    items: [{ ...buildOrder().items[0], qty: 2 }],
+    ...payment,
+  });
 
   expect(await placeOrder()).toMatchObject({
     addressId: workAddress.id,
     items: [{ qty: 2 }],
     ...payment,
   });
+});
+
+it("says that it omits an expired order's water", async () => {
+  const [gasItem] = buildOrder().items;
+
+  await openSheetAfterExpiry({
+    items: [gasItem, { ...gasItem, catalogItemId: water.id, category: 'water' }],
+  });
+
+  expect(await screen.findByText(/only the gas below/)).toBeOnTheScreen();
+});
+
+it('shows a refusal that arrives after an attempt to close it', async () => {
+  let sendResponse;
+  const request = mockRoute(
+    'POST /orders',
+    () => new Promise((resolve) => (sendResponse = resolve)),
+  );
+  await openSheet();
+  await pressButton(/Place order/);
+  await waitFor(() => expect(request).toHaveBeenCalled());
+  fireEvent(await screen.findByRole('button', { name: /Place order/, busy: true }), 'close');
+
+  sendResponse(buildErrorResponse('SELLER_BUSY'));
+
+  expect(await screen.findByText('Carlos is on a delivery')).toBeOnTheScreen();
 });

@@ -2,10 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Divider';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { selectAddress } from '../../hooks/queries/addresses';
 import type { CatalogItem, NearbySeller, Order } from '../../services/api/schema';
 import type { LineItem, OrderLine } from '../../stores/cart';
-import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
 import { getFirstName } from '../../utils/names';
 import { DeliveryAddressRow } from '../addresses/DeliveryAddressRow';
 import { OfflineBanner } from '../screen/OfflineBanner';
@@ -44,6 +45,7 @@ export function QuickOrderSheet({
     onLinesChange: setLines,
     onPlaced: onClose,
   });
+  const omitsPreviousItems = lines.length === 1 && (previousOrder?.items.length ?? 0) > 1;
   useOrderAddressSelection(previousOrder);
 
   function changeGas(gas: LineItem): void {
@@ -72,8 +74,16 @@ export function QuickOrderSheet({
             <CheckoutFooter checkout={checkout} onLeave={onClose} />
           </>
         }
-        onClose={onClose}
+        // Only the sheet reports a failure and holds the Idempotency-Key for its retry.
+        onClose={checkout.isSending ? undefined : onClose}
       >
+        {omitsPreviousItems && (
+          <Notice
+            tone="info"
+            icon="information-circle"
+            message={t('checkout.sheet.onlyGasRepeated')}
+          />
+        )}
         <QuickOrderLines checkout={checkout} onGasChange={changeGas} />
         <MoreProductChips checkout={checkout} onOpenStore={openStore} />
         <Divider />
@@ -89,9 +99,9 @@ export function QuickOrderSheet({
 /** Selects the order's address once, after which the buyer can pick another. */
 function useOrderAddressSelection(order: Order | undefined): void {
   const address = order?.addressSnapshot;
-  const selectedAddressId = address && 'id' in address ? address.id : null;
+  const addressId = address && 'id' in address ? address.id : null;
 
   useLayoutEffect(() => {
-    if (selectedAddressId) useOrderingPreferencesStore.setState({ selectedAddressId });
-  }, [selectedAddressId]);
+    if (addressId) selectAddress(addressId);
+  }, [addressId]);
 }

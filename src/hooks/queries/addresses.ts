@@ -34,8 +34,8 @@ export function useSelectedAddress(): Address | undefined {
   );
 }
 
-export function selectAddress({ id }: Address): void {
-  useOrderingPreferencesStore.setState({ selectedAddressId: id });
+export function selectAddress(addressId: string): void {
+  useOrderingPreferencesStore.setState({ selectedAddressId: addressId });
 }
 
 /** Shows a change even if the refetch fails. The refetch brings the new default and order. */
@@ -63,7 +63,7 @@ export function useCreateAddress(): UseMutationResult<Address, Error, AddressInp
       updateCachedAddresses(queryClient, (addresses) =>
         mergeSavedAddress([address, ...addresses.filter(({ id }) => id !== address.id)], address),
       );
-      selectAddress(address);
+      selectAddress(address.id);
     },
   });
 }

@@ -84,7 +84,7 @@ function SavedAddresses({ addresses }: { addresses: Address[] }): ReactNode {
 
   function handleSelect(address: Address): void {
     playTapHaptic();
-    selectAddress(address);
+    selectAddress(address.id);
     navigation.goBack();
   }
 

@@ -9,6 +9,7 @@ export const checkout = {
     newContainer: 'Container included',
     gasSize: 'Cylinder size',
     addWater: 'Add water · {{price}}',
+    onlyGasRepeated: 'Your last order had other items too. This one has only the gas below.',
     allProducts: 'All products',
   },
   change: {

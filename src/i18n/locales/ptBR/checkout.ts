@@ -11,6 +11,7 @@ export const checkout: typeof english = {
     newContainer: 'Vasilhame incluso',
     gasSize: 'Tamanho do botijão',
     addWater: 'Incluir água · {{price}}',
+    onlyGasRepeated: 'O pedido anterior tinha mais itens. Este tem só o gás abaixo.',
     allProducts: 'Ver loja',
   },
   change: {
