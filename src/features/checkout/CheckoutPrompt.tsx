@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -38,7 +38,8 @@ export function CheckoutPrompt({ checkout, onLeave }: CheckoutPromptProps): Reac
 function SecondOrderDialog({ checkout }: CheckoutPromptProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { openOrder } = checkout;
+  // The dialog stays open if that order ends, since the new order has not been sent yet.
+  const [openOrder] = useState(checkout.openOrder);
   if (!openOrder) return null;
 
   return (

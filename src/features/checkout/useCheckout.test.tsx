@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../test/actions';
 import { mockPlaceOrder, mockSeller, renderCart, waitForTracking } from '../../../test/checkout';
 import { buildCatalogItem, buildOrder } from '../../../test/factories';
-import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
+import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
 import { useCartStore } from '../../stores/cart';
 import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
@@ -53,14 +53,65 @@ it('disables "Place order" while offline', async () => {
   expect(screen.getByRole('button', { name: /Place order/ })).toBeDisabled();
 });
 
-it('sends a second order only after a confirmation', async () => {
-  mockRoute('GET /orders', { items: [buildOrder({ id: 'order-0' })] });
-  await renderCart();
-  await pressButton(/Place order/);
+describe('a second order', () => {
+  const openOrder = buildOrder({ id: 'order-0' });
 
-  await pressButton('Yes, order both');
+  function setOpenOrders({ queryClient }, items) {
+    mockRoute('GET /orders', { items });
+    return act(() => queryClient.refetchQueries({ type: 'active' }));
+  }
 
-  expect(await getPlacedOrders()).toHaveLength(1);
+  it('is sent only after a confirmation', async () => {
+    mockRoute('GET /orders', { items: [openOrder] });
+    await renderCart();
+    await pressButton(/Place order/);
+
+    await pressButton('Yes, order both');
+
+    expect(await getPlacedOrders()).toHaveLength(1);
+  });
+
+  it('can still be confirmed after the first order ends', async () => {
+    mockRoute('GET /orders', { items: [openOrder] });
+    const services = await renderCart();
+    await pressButton(/Place order/);
+    await screen.findByText('Place a second order?');
+    await setOpenOrders(services, []);
+
+    await pressButton('Yes, order both');
+
+    expect(await getPlacedOrders()).toHaveLength(1);
+  });
+
+  it('needs a new confirmation for another open order', async () => {
+    mockRoute('GET /orders', { items: [openOrder] });
+    mockRoute('POST /orders', buildErrorResponse('SELLER_BUSY'));
+    const services = await renderCart();
+    await pressButton(/Place order/);
+    await pressButton('Yes, order both');
+    await screen.findByText('Carlos is on a delivery');
+    await setOpenOrders(services, [buildOrder({ id: 'order-2' })]);
+    await pressButton('Not now');
+
+    await pressButton(/Place order/);
+
+    expect(await screen.findByText('Place a second order?')).toBeOnTheScreen();
+  });
+
+  it('needs a confirmation when the response to the first order was lost', async () => {
+    mockRoute('POST /orders', () => {
+      mockRoute('GET /orders', { items: [openOrder] });
+      throwNetworkError();
+    });
+    await renderCart();
+    await pressButton(/Place order/);
+    await screen.findByText("We couldn't confirm your order");
+    await pressButton(/One more/);
+
+    await pressButton(/Place order/);
+
+    expect(await screen.findByText('Place a second order?')).toBeOnTheScreen();
+  });
 });
 
 describe('payment', () => {

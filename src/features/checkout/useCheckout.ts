@@ -57,7 +57,8 @@ export function useCheckout(options: CheckoutOptions): Checkout {
   const address = useSelectedAddress();
   const openOrder = useOpenOrders().data?.at(-1);
   const [prompt, setPrompt] = useState<Prompt>();
-  const isSecondOrderConfirmedRef = useRef(false);
+  // The cart stays mounted, so a confirmation applies only to the open order that it named.
+  const confirmedOpenOrderIdRef = useRef<string>(undefined);
 
   // A seller that was cached before this checkout opened can be older than its lines.
   const sellerQuery = useSellerDetail(seller.id);
@@ -87,7 +88,7 @@ export function useCheckout(options: CheckoutOptions): Checkout {
   function submitLines(acceptedLines: OrderLine[]): void {
     setPrompt(undefined);
     paymentForm.validatePayment(() => {
-      if (openOrder && !isSecondOrderConfirmedRef.current) setPrompt('secondOrder');
+      if (openOrder && openOrder.id !== confirmedOpenOrderIdRef.current) setPrompt('secondOrder');
       else sendLines(acceptedLines);
     });
   }
@@ -118,7 +119,7 @@ export function useCheckout(options: CheckoutOptions): Checkout {
       submitLines(acceptedLines);
     },
     confirmSecondOrder() {
-      isSecondOrderConfirmedRef.current = true;
+      confirmedOpenOrderIdRef.current = openOrder?.id;
       submitLines(lines);
     },
     dismissPrompt: () => setPrompt(undefined),

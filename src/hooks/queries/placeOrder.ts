@@ -5,7 +5,7 @@ import type { Order, PlaceOrderInput } from '../../services/api/schema';
 import { playSuccessHaptic } from '../../services/feedback';
 import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
 import { useServices } from '../useServices';
-import { storeOrder } from './orderCache';
+import { orderKeys, storeOrder } from './orderCache';
 
 export const PLACE_ORDER_KEY = ['placeOrder'];
 
@@ -35,9 +35,14 @@ export function usePlaceOrder(
       onPlaced(order);
     },
     async onError(error) {
-      // A refusal means that the cached seller, catalog, addresses or orders are outdated. It is
-      // reported after the refetch, so that its dialog can say what changed.
-      if (!isTransientFailure(error)) await services.queryClient.invalidateQueries();
+      if (isTransientFailure(error)) {
+        // The server may have created the order, in which case another one needs a confirmation.
+        void services.queryClient.invalidateQueries({ queryKey: orderKeys.open });
+      } else {
+        // A refusal means that the cached seller, catalog, addresses or orders are outdated. It is
+        // reported after the refetch, so that its dialog can say what changed.
+        await services.queryClient.invalidateQueries();
+      }
     },
     meta: {
       handledCodes: [
