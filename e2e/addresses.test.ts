@@ -1,14 +1,26 @@
 import { createBuyer, createBuyerWithoutAddress, createOnlineSeller } from './support/accounts';
 import { getAddressPill, movePin, SAMPLE_HOUSE_POSITION } from './support/addresses';
+import { getButtonContaining, getPlaceOrderButton, openQuickOrder } from './support/checkout';
+import { getButton, getField, getHeading } from './support/controls';
 import { runServerCommand } from './support/server';
 import { expect, test } from './support/test';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
+async function confirmPinAndSave(page) {
+  await getButton(page, 'addresses.pin.confirm').click();
+  await getButton(page, 'addresses.form.save').click();
 }
 
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+async function addAddressBySearch(page, searchText, resultName) {
+  await getField(page, 'addresses.search.label').fill(searchText);
+  await page.getByRole('button', { name: resultName }).first().click();
+  await movePin(page);
+  await confirmPinAndSave(page);
+}
+
+async function refuseLocationPermission(page) {
+  await getButtonContaining(page, 'addresses.location.action').click();
+  await getButton(page, 'addresses.location.undetermined.action').click();
+  await expect(getHeading(page, 'addresses.location.denied.title')).toBeVisible();
 }
 
 async function listAddresses(buyer) {
@@ -18,12 +30,8 @@ async function listAddresses(buyer) {
 test('a new buyer adds the first address by search', async ({ openApp }) => {
   const page = await openApp(await createBuyerWithoutAddress());
 
-  await pressButton(page, 'Add my address');
-  await fillField(page, 'Search street and number', 'r gen lima 740');
-  await pressButton(page, 'Rua General Lima e Silva, 740');
-  await movePin(page);
-  await pressButton(page, 'Confirm location');
-  await pressButton(page, 'Save address');
+  await getButton(page, 'home.firstAddress.action').click();
+  await addAddressBySearch(page, 'r gen lima 740', 'Rua General Lima e Silva, 740');
 
   await expect(getAddressPill(page)).toContainText('Rua General Lima e Silva, 740');
 });
@@ -33,10 +41,9 @@ test('the current position gives an address without any typing', async ({ openAp
   const page = await openApp(await createBuyer(), { device: { position: SAMPLE_HOUSE_POSITION } });
 
   await getAddressPill(page).click();
-  await pressButton(page, 'Use my current location');
-  await pressButton(page, 'Allow location');
-  await pressButton(page, 'Confirm location');
-  await pressButton(page, 'Save address');
+  await getButtonContaining(page, 'addresses.location.action').click();
+  await getButton(page, 'addresses.location.undetermined.action').click();
+  await confirmPinAndSave(page);
 
   await expect(getAddressPill(page)).toContainText('Rua General Osório, 740');
 });
@@ -46,20 +53,19 @@ test('a buyer who refuses the location permission adds an address in another cit
 }) => {
   const buyer = await createBuyerWithoutAddress();
   const page = await openApp(buyer, { device: { promptAnswer: 'denied' } });
-  await pressButton(page, 'Add my address');
-  await pressButton(page, 'Use my current location');
-  await pressButton(page, 'Allow location');
-  await pressButton(page.getByRole('dialog', { name: 'Location not allowed' }), 'Type my address');
+  await getButton(page, 'home.firstAddress.action').click();
+  await refuseLocationPermission(page);
+  await getButton(page, 'addresses.location.searchInstead').click();
 
-  await pressButton(page, "Can't find your street?");
-  await fillField(page, 'Search city', 'belem');
-  await pressButton(page, 'Belém Pará');
+  await getButtonContaining(page, 'addresses.search.manualTitle').click();
+  await getField(page, 'addresses.city.label').fill('belem');
+  await page.getByRole('button', { name: 'Belém Pará' }).click();
   await movePin(page);
-  await pressButton(page, 'Confirm location');
-  await fillField(page, 'Street', 'Passagem das Flores');
-  await fillField(page, 'District', 'Telégrafo');
+  await getButton(page, 'addresses.pin.confirm').click();
+  await getField(page, 'addresses.form.street').fill('Passagem das Flores');
+  await getField(page, 'addresses.form.district').fill('Telégrafo');
   await page.getByRole('checkbox', { name: 'My address has no number' }).click();
-  await pressButton(page, 'Save address');
+  await getButton(page, 'addresses.form.save').click();
 
   await expect(getAddressPill(page)).toContainText('Passagem das Flores, s/n');
   expect(await listAddresses(buyer)).toMatchObject([
@@ -67,23 +73,30 @@ test('a buyer who refuses the location permission adds an address in another cit
   ]);
 });
 
+test('"Type my address" focuses the search field after a refusal', async ({ openApp }) => {
+  const buyer = await createBuyerWithoutAddress();
+  const page = await openApp(buyer, { device: { promptAnswer: 'denied' } });
+  await getButton(page, 'home.firstAddress.action').click();
+  await refuseLocationPermission(page);
+
+  await getButton(page, 'addresses.location.searchInstead').click();
+
+  await expect(getField(page, 'addresses.search.label')).toBeFocused();
+});
+
 test('an address added from the quick-order sheet keeps the order', async ({ openApp }) => {
   const buyer = await createBuyer();
-  await createOnlineSeller();
+  const seller = await createOnlineSeller();
   const page = await openApp(buyer);
-  await pressButton(page, 'Order from Carlos');
-  await pressButton(page, 'One more');
+  await openQuickOrder(page, seller);
+  await page.getByRole('button', { name: 'One more' }).click();
   await page.getByRole('radio', { name: 'Cash' }).click();
-  await fillField(page, 'Change for (optional)', '250');
+  await getField(page, 'checkout.change.label').fill('250');
 
-  await pressButton(page, 'Change address');
-  await pressButton(page, 'Add an address');
-  await fillField(page, 'Search street and number', 'lima e silva 740');
-  await pressButton(page, 'Rua General Lima e Silva, 740');
-  await movePin(page);
-  await pressButton(page, 'Confirm location');
-  await pressButton(page, 'Save address');
-  await pressButton(page, 'Place order');
+  await getButton(page, 'addresses.deliveryRow.change').click();
+  await getButton(page, 'addresses.add').click();
+  await addAddressBySearch(page, 'lima e silva 740', 'Rua General Lima e Silva, 740');
+  await getPlaceOrderButton(page).click();
 
   await expect
     .poll(async () => (await buyer.api.GET('/orders')).data.items)

@@ -24,13 +24,14 @@ export function useAddresses(): UseQueryResult<Address[]> {
   });
 }
 
-/** The address that the buyer picked, else the default one. */
+/** The address that the buyer picked, else the default or, once that is deleted, the newest. */
 export function useSelectedAddress(): Address | undefined {
   const { data: addresses = [] } = useAddresses();
   const selectedAddressId = useOrderingPreferencesStore((state) => state.selectedAddressId);
   return (
     addresses.find(({ id }) => id === selectedAddressId) ??
-    addresses.find(({ isDefault }) => isDefault)
+    addresses.find(({ isDefault }) => isDefault) ??
+    addresses[0]
   );
 }
 

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -19,14 +19,24 @@ import { useStartDraft } from './useStartDraft';
 export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>): ReactNode {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
+  const inputRef = useRef<TextInput>(null);
   const [searchText, setSearchText] = useState('');
   const hasText = searchText.trim() !== '';
 
   return (
     <Screen title={t('addresses.add')}>
-      <SearchField label={t('addresses.search.label')} text={searchText} onChange={setSearchText} />
+      <SearchField
+        ref={inputRef}
+        label={t('addresses.search.label')}
+        text={searchText}
+        onChange={setSearchText}
+      />
       <ScreenScroll>
-        {hasText ? <StreetResults searchText={searchText} /> : <CurrentLocationCard />}
+        {hasText ? (
+          <StreetResults searchText={searchText} />
+        ) : (
+          <CurrentLocationCard onTypeAddress={() => inputRef.current?.focus()} />
+        )}
         <Card className="px-4 py-3">
           <ListRow
             icon="map"

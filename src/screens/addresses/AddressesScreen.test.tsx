@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
 import { buildAddress } from '../../../test/factories';
-import { mockRoute } from '../../../test/fakeApi';
+import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 
 const HOME = buildAddress();
@@ -61,6 +61,18 @@ it('removes an address once its deletion is confirmed', async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(screen.getAllByRole('radio').length).toBe(1));
+});
+
+it('selects a remaining address when the refetch after deleting the default fails', async () => {
+  mockRoute('DELETE /addresses/address-1');
+  await renderScreen('Addresses');
+  await pressButton('Options for Home');
+  await pressButton('Delete address');
+  mockRoute('GET /addresses', throwNetworkError);
+
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('radio', { name: /Work/ })).toBeChecked();
 });
 
 it('disables adding at 20 addresses', async () => {

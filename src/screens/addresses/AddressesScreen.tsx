@@ -51,7 +51,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>): React
             ) : (
               <>
                 <SearchButton onPress={openSearch} />
-                <CurrentLocationCard />
+                <CurrentLocationCard onTypeAddress={openSearch} />
               </>
             )}
             <SavedAddresses addresses={addresses} />

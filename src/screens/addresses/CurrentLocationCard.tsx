@@ -14,7 +14,7 @@ import { LocatorDialog } from './LocatorDialog';
 import { useLocator } from './useLocator';
 import { useStartDraft } from './useStartDraft';
 
-export function CurrentLocationCard(): ReactNode {
+export function CurrentLocationCard({ onTypeAddress }: { onTypeAddress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { api, platform } = useServices();
@@ -49,7 +49,7 @@ export function CurrentLocationCard(): ReactNode {
       <LocatorDialog
         locator={locator}
         alternativeLabel={t('addresses.location.searchInstead')}
-        onAlternative={() => navigation.navigate('AddressSearch')}
+        onAlternative={onTypeAddress}
       />
     </Card>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
@@ -7,12 +8,13 @@ import { Touchable } from '../../components/Touchable';
 const MAX_QUERY_LENGTH = 150;
 
 interface SearchFieldProps {
+  ref?: Ref<TextInput>;
   label: string;
   text: string;
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, text, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ ref, label, text, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const clearButton = (
     <Touchable
@@ -26,6 +28,7 @@ export function SearchField({ label, text, onChange }: SearchFieldProps): ReactN
 
   return (
     <TextField
+      ref={ref}
       isLabelHidden
       autoFocus
       icon="search"
