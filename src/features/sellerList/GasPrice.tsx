@@ -20,7 +20,8 @@ interface GasPriceProps {
 export function GasPrice({ item, badge, isMuted }: GasPriceProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatProductSize } = useFormatters();
-  const hasDeliveryNote = useWindowDimensions().width >= MIN_WIDTH_FOR_DELIVERY_NOTE;
+  const { width, fontScale } = useWindowDimensions();
+  const hasDeliveryNote = width / fontScale >= MIN_WIDTH_FOR_DELIVERY_NOTE;
 
   return (
     <>

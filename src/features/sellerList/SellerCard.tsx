@@ -36,10 +36,12 @@ export const SellerCard = memo(function SellerCard({
 }: SellerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Only one badge fits beside the name.
-  const [nameBadge, priceBadge] = getSellerBadges(seller, listedSellers).map((badge) => (
+  const isNarrowScreen = useIsNarrowScreen();
+  const badges = getSellerBadges(seller, listedSellers).map((badge) => (
     <Badge key={badge} label={t(`sellers.badges.${badge}`)} tone={BADGE_TONES[badge]} />
   ));
+  // One badge fits beside the name. On a narrow screen none does, so they go on the top edge.
+  const [nameBadge, priceBadge] = isNarrowScreen ? [] : badges;
 
   return (
     <ActionCard
@@ -49,6 +51,7 @@ export const SellerCard = memo(function SellerCard({
       isHighlighted={isHighlighted}
       onPress={() => navigation.navigate('Store', { sellerId: seller.id })}
     >
+      {isNarrowScreen && <View className="absolute -top-2.5 right-4 flex-row gap-1">{badges}</View>}
       <View className="min-h-11 flex-row items-center gap-2.5">
         {seller.lowestGasItem ? (
           <GasPrice item={seller.lowestGasItem} badge={priceBadge} isMuted={seller.isBusy} />

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { QueryPlaceholder } from '../../features/screen/QueryContent';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { GeocodingResult } from '../../services/api/schema';
 import { formatLocalityLine } from '../../utils/address';
@@ -48,13 +49,16 @@ function ResultRow({
   onPress: () => void;
 }): ReactNode {
   const { formatDistance } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { street, distanceKm } = result;
 
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-3">
-      <View className="h-10 w-10 items-center justify-center rounded-full bg-surfaceVariant">
-        <Icon name={street ? 'location-outline' : 'business-outline'} color="textMuted" />
-      </View>
+      {!isNarrowScreen && (
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-surfaceVariant">
+          <Icon name={street ? 'location-outline' : 'business-outline'} color="textMuted" />
+        </View>
+      )}
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
           <Text variant={street ? 'body' : 'bodyStrong'} className="flex-1">

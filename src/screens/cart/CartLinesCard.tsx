@@ -11,6 +11,7 @@ import { OrderLineRow } from '../../features/checkout/OrderLineRow';
 import type { Checkout } from '../../features/checkout/useCheckout';
 import { useFormatters } from '../../i18n/formatters';
 import type { OrderLine } from '../../stores/cart';
+import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 
 export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
@@ -22,7 +23,10 @@ export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
   return (
     <Card className="gap-3 px-4 pb-4 pt-1.5">
       <View className="-mb-2 flex-row items-center gap-3">
-        <SectionLabel label={t('cart.from', { name: seller.name })} className="flex-1 py-2" />
+        <SectionLabel
+          label={t('cart.from', { name: getFirstName(seller.name) })}
+          className="flex-1 py-2"
+        />
         <TextButton
           label={t('cart.addMore')}
           onPress={() => navigation.navigate('Store', { sellerId: seller.id })}

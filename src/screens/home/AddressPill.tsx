@@ -25,7 +25,7 @@ export function AddressPill(): ReactNode {
         <Text variant="caption" color="textMuted" numberOfLines={1} className="-mb-0.5">
           {t('home.address.deliverTo', { label: address?.label ?? '' })}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {address ? formatStreetLine(address) : t('home.address.choose')}
         </Text>
       </View>

@@ -75,7 +75,7 @@ function Introduction(): ReactNode {
       {!isShortScreen && (
         <View className="gap-3">
           <Illustration artwork="scooter" size={116} />
-          <Text variant="title" className="text-center">
+          <Text role="heading" variant="title" className="text-center">
             {t('referral.heading')}
           </Text>
         </View>

@@ -65,19 +65,27 @@ function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const chevron = (
+    <View role="img" aria-label={t('store.reviews')}>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </View>
+  );
+
+  // On a narrow screen the arrival line needs the chevron's column to stay on one line.
   return (
     <Card
-      className="flex-row items-center gap-3 p-3.5"
+      className="flex-row items-center gap-2.5 px-3 py-3.5"
       onPress={() => navigation.navigate('SellerReviews', { sellerId: seller.id })}
     >
       <Avatar name={seller.name} isLarge={!isNarrowScreen} />
       <View className="flex-1">
-        <SellerName name={seller.name} />
+        <View className="flex-row items-center justify-between gap-2">
+          <SellerName name={seller.name} />
+          {isNarrowScreen && chevron}
+        </View>
         <SellerArrivalLine seller={seller} />
       </View>
-      <View role="img" aria-label={t('store.reviews')}>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </View>
+      {!isNarrowScreen && chevron}
     </Card>
   );
 }
