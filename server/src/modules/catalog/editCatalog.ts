@@ -10,8 +10,6 @@ import { listCatalog } from './listCatalog.js';
 import { normalizeSizeLabel } from './normalizeSizeLabel.js';
 import { MAX_CATALOG_ITEM_COUNT, type CatalogItem, type CatalogItemInput } from './schemas.js';
 
-type SellerItemInput = CatalogItemInput & { sellerId: string };
-
 /** Creates the items without an `id` and updates the others. One refusal saves none of them. */
 export function saveCatalogItems(
   dependencies: Dependencies,
@@ -22,10 +20,11 @@ export function saveCatalogItems(
     // Every writer of this seller's items holds this lock, so the count below is final.
     await lockSellerProfile(transaction, sellerId);
     const { items: storedItems } = await listCatalog(transaction, sellerId);
-    for (const item of items) {
-      const sizeLabel = normalizeSizeLabel(item.sizeLabel, item.category);
-      const saveItem = item.id === undefined ? createItem : updateItem;
-      await saveItem(transaction, storedItems, { ...item, sellerId, sizeLabel });
+    for (const { id, version, ...input } of items) {
+      const sizeLabel = normalizeSizeLabel(input.sizeLabel, input.category);
+      const fields = { ...input, sellerId, sizeLabel };
+      if (id && version) await updateItem(transaction, storedItems, { ...fields, id, version });
+      else await createItem(transaction, storedItems, fields);
     }
 
     const catalog = await listCatalog(transaction, sellerId);
@@ -59,7 +58,7 @@ export function deleteCatalogItem(
 async function createItem(
   { db }: Transaction,
   storedItems: CatalogItem[],
-  { version, ...fields }: SellerItemInput,
+  fields: Omit<CatalogItem, 'id' | 'version'>,
 ): Promise<void> {
   if (storedItems.some((item) => hasFieldValues(item, fields))) return;
   await db.insert(catalogItems).values(fields);
@@ -68,18 +67,19 @@ async function createItem(
 async function updateItem(
   { db }: Transaction,
   storedItems: CatalogItem[],
-  { id, version, ...fields }: SellerItemInput,
+  { id, version, ...fields }: CatalogItem,
 ): Promise<void> {
-  const storedItem = storedItems.find((item) => item.id === id);
-  if (!storedItem) throw new ApiError('NOT_FOUND', `catalogItemId=${id} does not exist`);
-  if (storedItem.version !== version) {
-    throw new ApiError(
-      'CATALOG_ITEM_CHANGED',
-      `catalogItemId=${id}: version ${version} differs from the stored ${storedItem.version}`,
-    );
-  }
-  await db
+  const isOwnItem = storedItems.some((item) => item.id === id);
+  if (!isOwnItem) throw new ApiError('NOT_FOUND', `catalogItemId=${id} does not exist`);
+
+  const { rowCount } = await db
     .update(catalogItems)
     .set({ ...fields, version: version + 1 })
-    .where(eq(catalogItems.id, storedItem.id));
+    .where(and(eq(catalogItems.id, id), eq(catalogItems.version, version)));
+  if (rowCount === 0) {
+    throw new ApiError(
+      'CATALOG_ITEM_CHANGED',
+      `catalogItemId=${id}: version ${version} is outdated`,
+    );
+  }
 }
