@@ -5,6 +5,13 @@ import {
   getSessionUser,
   signIn,
 } from '../../../test/factories/accounts.js';
+import {
+  addPasskey,
+  createPasskeyUser,
+  listPasskeys,
+  obtainCode,
+  startAddFlow,
+} from '../../../test/factories/passkeys.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import {
   advanceClock,
@@ -109,6 +116,23 @@ describe('confirming a code', () => {
     await confirmReset(user);
 
     expect((await user.client.get('/me')).body.code).toBe('UNAUTHENTICATED');
+  });
+
+  it("removes the user's passkeys", async () => {
+    const user = await createUserWithResetCode();
+    await addPasskey(user, await obtainCode(startAddFlow(user))).expect(200);
+
+    const sessionUser = await getSessionUser(confirmReset(user));
+
+    expect(await listPasskeys(sessionUser)).toEqual([]);
+  });
+
+  it("keeps another user's passkey", async () => {
+    const otherUser = await createPasskeyUser();
+
+    await confirmReset(await createUserWithResetCode()).expect(200);
+
+    expect(await listPasskeys(otherUser)).toHaveLength(1);
   });
 
   it('accepts a code typed with spaces', async () => {
