@@ -16,7 +16,7 @@ const NETWORK_ERROR_CODES = [
 // pg raises these without a code.
 const CONNECTION_ERROR_MESSAGE = /Connection terminated|not queryable|timeout exceeded/;
 
-function getDriverError(error: unknown): unknown {
+export function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
