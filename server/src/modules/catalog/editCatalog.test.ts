@@ -128,6 +128,14 @@ describe('updating', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
 
+  it('refuses two edits of one version in one request', async () => {
+    const seller = await createApprovedSeller();
+
+    const { body } = await saveItems(seller, [seller.item, seller.item]);
+
+    expect(body.code).toBe('CATALOG_ITEM_CHANGED');
+  });
+
   it('saves no item of a request that has a version conflict', async () => {
     const seller = await createApprovedSeller();
 
