@@ -42,7 +42,7 @@ export async function searchAddresses(
     }));
 }
 
-/** Runs the slower, relaxed pass only when the strict pass leaves part of the query unmatched. */
+/** Runs each slower pass only when the previous one leaves part of the query unmatched. */
 async function findMatches(
   { pool, db }: Dependencies,
   query: string,
@@ -50,29 +50,21 @@ async function findMatches(
   origin: Coordinates,
 ): Promise<Match[]> {
   const scope = await findScope(pool, interpretations, origin);
-  const candidates = await findCandidates(
-    pool,
-    buildStrictTsqueries(interpretations, scope),
-    scope,
-  );
-  const matches = rankCandidates(candidates, interpretations, scope);
-  if (matches[0]?.isConfident) return matches;
+  const strictTsqueries = buildStrictTsqueries(interpretations, scope);
+  const candidates = await findCandidates(pool, strictTsqueries, scope);
+  const strictMatches = rankCandidates(candidates, interpretations, scope);
+  if (strictMatches[0]?.isConfident) return strictMatches;
 
-  const [corrections, respaced] = await Promise.all([
-    findCorrections(db, interpretations),
-    findRespacedInterpretations(db, query),
-  ]);
-  const indexed = [
-    ...buildRelaxedTsqueries(interpretations, scope, corrections),
-    ...buildStrictTsqueries(respaced, scope).indexed,
-  ];
-  const moreCandidates = await findCandidates(pool, { indexed, nearby: [] }, scope);
-  return rankCandidates(
-    [...candidates, ...moreCandidates],
-    [...interpretations, ...respaced],
-    scope,
-    corrections,
-  );
+  const corrections = await findCorrections(db, interpretations);
+  const relaxedTsqueries = buildRelaxedTsqueries(interpretations, scope, corrections);
+  candidates.push(...(await findCandidates(pool, relaxedTsqueries, scope)));
+  const relaxedMatches = rankCandidates(candidates, interpretations, scope, corrections);
+  if (relaxedMatches[0]?.isConfident) return relaxedMatches;
+
+  const respaced = await findRespacedInterpretations(db, query);
+  if (respaced.length === 0) return relaxedMatches;
+  candidates.push(...(await findCandidates(pool, buildStrictTsqueries(respaced, scope), scope)));
+  return rankCandidates(candidates, [...interpretations, ...respaced], scope, corrections);
 }
 
 function sortMatches(matches: LocatedMatch[]): LocatedMatch[] {

@@ -46,15 +46,18 @@ export function buildRelaxedTsqueries(
   interpretations: Interpretation[],
   scope: Scope,
   corrections: Corrections,
-): Tsqueries['indexed'] {
+): Tsqueries {
   const termLists = interpretations.map(({ streetTerms }) => streetTerms);
   const subsets = termLists.flatMap((terms) => selectSubsets(terms, RELAXED_SUBSETS));
   const names = termLists.map(getNameTerms).filter(isSelective);
-  return [
-    ...names.map((terms) => [buildAnyCityNamePrefixTsquery(terms)]),
-    ...termLists.flatMap(selectLeadingNames).map((terms) => [buildAnyCityNameTsquery(terms)]),
-    ...subsets.map((terms) => buildCityTsqueries(terms, scope, corrections)),
-  ];
+  return {
+    indexed: [
+      ...names.map((terms) => [buildAnyCityNamePrefixTsquery(terms)]),
+      ...termLists.flatMap(selectLeadingNames).map((terms) => [buildAnyCityNameTsquery(terms)]),
+      ...subsets.map((terms) => buildCityTsqueries(terms, scope, corrections)),
+    ],
+    nearby: [],
+  };
 }
 
 /** False for "rua" and "av a", which match a large share of a city's streets. */
