@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { pressButton } from '../../../test/actions';
 import { buildCatalogItem, buildOrder, buildSellerUser, buildUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setAppState } from '../../../test/fakeAppState';
@@ -109,7 +110,7 @@ it("opens the delivery when the socket's event precedes the response to Accept",
   const response = new Promise((resolve) => (sendResponse = resolve));
   mockRoute('POST /orders/order-1/accept', () => response);
   await renderSeller([buildOrder()]);
-  await userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
   const acceptedOrder = updateOrder({ status: 'accepted', buyer: buildUser() });
   await waitForNoOffer();
 
@@ -118,12 +119,26 @@ it("opens the delivery when the socket's event precedes the response to Accept",
   expect(await screen.findByText('Picked up / On the way')).toBeOnTheScreen();
 });
 
+it('updates the unread count after an answer', async () => {
+  mockRoute('GET /notifications', { items: [], unreadCount: 1 });
+  mockOpenOrders([buildOrder()]);
+  mockRoute('POST /orders/order-1/decline', () => {
+    mockRoute('GET /notifications', { items: [], unreadCount: 0 });
+    return buildOrder({ status: 'cancelled', version: 2 });
+  });
+  await renderScreen('Today', { user: buildSellerUser() });
+
+  await pressButton('Decline');
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
 it('disables Accept after a refusal for an item that was deleted', async () => {
   await renderSeller([buildOrder()]);
   mockRoute('GET /catalog', { items: [] });
   mockRoute('POST /orders/order-1/accept', buildErrorResponse('INSUFFICIENT_STOCK'));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
 
   await screen.findByText("You can't accept this order");
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();

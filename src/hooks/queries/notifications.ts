@@ -13,7 +13,7 @@ import { useServices } from '../useServices';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { OWN_SELLER_KEY } from './sellerProfile';
 
-const NOTIFICATIONS_KEY = ['notifications'];
+export const NOTIFICATIONS_KEY = ['notifications'];
 
 function useNotificationPages<Data>(
   select: (data: InfiniteData<NotificationPage>) => Data,

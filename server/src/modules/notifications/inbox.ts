@@ -42,6 +42,17 @@ export async function markNotificationRead(
   }
 }
 
+export async function markNotificationsReadByRefId(
+  { db }: ServiceContext,
+  userId: string,
+  refId: string,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(buildUnreadFilter(userId), eq(notifications.refId, refId)));
+}
+
 export async function markAllNotificationsRead(
   { db }: ServiceContext,
   userId: string,

@@ -4,6 +4,7 @@ import { orders, type OrderRow } from '../../db/schema/orders.js';
 import { runInTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { markNotificationsReadByRefId } from '../notifications/inbox.js';
 import { lockOrder } from './lockOrder.js';
 import { findOrderDetails, type OrderDetails, type OrderParty } from './orderDetails.js';
 import { emitOrderUpdate, notifyParties, type PartyNotifications } from './orderEvents.js';
@@ -46,6 +47,11 @@ export async function transitionOrder(
       `orderId=${order.id} with status=${order.status} and ` +
         `expiresAt=${order.expiresAt.toISOString()} cannot become ${to.status}`,
     );
+  }
+
+  // The `new_offer` notification asks for an answer, which only a pending order accepts.
+  if (order.status === 'pending') {
+    await markNotificationsReadByRefId(transaction, order.sellerId, order.id);
   }
 
   const updatedOrder = getOnlyRow(await findOrderDetails(transaction, eq(orders.id, order.id)));
