@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fakeNotifications } from '../../../dev/fakes/fakeNotifications';
-import { buildNotification, buildOrder, buildSellerUser } from '../../../test/factories';
+import { pressButton } from '../../../test/actions';
+import { buildBill, buildNotification, buildOrder, buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -10,7 +11,21 @@ function pressNotification(fields) {
 }
 
 describe('a tap on a local notification', () => {
-  beforeEach(() => void mockRoute('GET /orders/order-1', buildOrder({ status: 'expired' })));
+  let markReadRoute;
+
+  beforeEach(() => {
+    mockRoute('GET /orders/order-1', buildOrder({ status: 'expired' }));
+    markReadRoute = mockRoute('POST /notifications/notification-1/read');
+  });
+
+  it('marks it as read', async () => {
+    await renderScreen('Notifications');
+
+    pressNotification({ id: 'notification-1' });
+
+    await screen.findByText(/didn't answer/);
+    expect(markReadRoute).toHaveBeenCalledTimes(1);
+  });
 
   it("opens a buyer's order", async () => {
     await renderScreen('Notifications');
@@ -18,6 +33,23 @@ describe('a tap on a local notification', () => {
     pressNotification({ type: 'order_update', refId: 'order-1' });
 
     expect(await screen.findByText(/didn't answer/)).toBeOnTheScreen();
+  });
+
+  it("opens a seller's verification", async () => {
+    await renderScreen('Today', { user: buildSellerUser() });
+
+    pressNotification({ type: 'verification' });
+
+    expect(await screen.findByText("You're approved!")).toBeOnTheScreen();
+  });
+
+  it("opens a seller's bill", async () => {
+    mockRoute('GET /bills', { items: [buildBill({ status: 'paid', paymentRef: 'E123' })] });
+    await renderScreen('Today', { user: buildSellerUser() });
+
+    pressNotification({ type: 'bill', refId: 'bill-1' });
+
+    expect(await screen.findByText('Reference: E123')).toBeOnTheScreen();
   });
 
   it("opens a seller's dashboard after the server took them offline", async () => {
@@ -46,18 +78,18 @@ describe("a buyer's permission notice", () => {
   it('requests the permission on "Notify me"', async () => {
     await renderScreen('Notifications');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Notify me' }));
+    await pressButton('Notify me');
 
     expect(fakeDevice.getState().permissions.notifications).toBe('granted');
   });
 
   it.each(['Notify me', 'No, thanks'])(
-    'leaves after "%s" although the permission is missing',
+    'is hidden after "%s" although the permission is missing',
     async (name) => {
       fakeDevice.setState({ promptAnswer: 'denied' });
       await renderScreen('Notifications');
 
-      await userEvent.press(await screen.findByRole('button', { name }));
+      await pressButton(name);
 
       expect(screen.queryAllByText(/Get an alert/).length).toBe(0);
     },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOpenOrders } from '../../hooks/queries/orders';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { isOrderActive } from '../../services/api/orderStatus';
 import type { Notification } from '../../services/api/schema';
 
@@ -9,19 +10,16 @@ export function useOpenNotification(): (
   notification: Pick<Notification, 'type' | 'refId'>,
 ) => void {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { role } = useCurrentUser();
   const { data: openOrders } = useOpenOrders();
-
-  function openDashboard(): void {
-    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-  }
 
   function openOrder(orderId: string): void {
     const order = openOrders?.find(({ id }) => id === orderId);
     if (role === 'buyer') navigation.navigate('OrderTracking', { orderId });
     else if (!order) navigation.navigate('OrderDetail', { orderId });
     else if (isOrderActive(order)) navigation.navigate('Delivery', { orderId });
-    else openDashboard();
+    else openTab('Today');
   }
 
   return ({ type, refId }) => {
@@ -38,7 +36,7 @@ export function useOpenNotification(): (
           { pop: true },
         );
       case 'availability':
-        return openDashboard();
+        return openTab('Today');
     }
   };
 }

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { buildNotification } from '../../../test/factories';
+import { pressButton } from '../../../test/actions';
+import { buildNotification, buildOrder, buildSellerUser, buildUser } from '../../../test/factories';
 import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
 import { emitServerEvent } from '../../../test/fakeSocket';
@@ -20,6 +21,19 @@ it('shows a notification that arrives while the list is open', async () => {
   expect(await screen.findByText('On the way')).toBeOnTheScreen();
 });
 
+it.each([
+  { user: buildUser(), expectedHeading: "Carlos didn't answer" },
+  { user: buildSellerUser(), expectedHeading: 'Expired' },
+])("opens a $user.role's order on a tap", async ({ user, expectedHeading }) => {
+  mockNotifications([buildNotification({ title: 'Order update', refId: 'order-1', read: true })]);
+  mockRoute('GET /orders/order-1', buildOrder({ status: 'expired' }));
+  await renderScreen('Notifications', { user });
+
+  await pressButton(/Order update/);
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
 it('removes the unread marks after "Mark all read"', async () => {
   mockNotifications([buildNotification({ read: false })]);
   mockRoute('POST /notifications/read-all', () =>
@@ -28,7 +42,7 @@ it('removes the unread marks after "Mark all read"', async () => {
   await renderScreen('Notifications');
   await screen.findByLabelText('Unread');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
+  await pressButton('Mark all read');
 
   await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
 });
