@@ -1,7 +1,8 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { isOrderOpen } from '../../services/api/orderStatus';
-import type { Order, OrderPing } from '../../services/api/schema';
+import type { Order, OrderPage, OrderPing } from '../../services/api/schema';
 import type { Services } from '../../services/services';
+import { upsertOrderInPages } from './orderPages';
 import { OWN_SELLER_KEY } from './sellerProfile';
 
 export const orderKeys = {
@@ -44,7 +45,27 @@ export function storeOrder(services: Services, receivedOrder: Order): void {
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
   );
   // Invalidating also discards a response in flight, which may predate this change.
-  for (const queryKey of [orderKeys.open, orderKeys.history, OWN_SELLER_KEY]) {
-    void queryClient.invalidateQueries({ queryKey });
+  void queryClient.invalidateQueries({ queryKey: orderKeys.open });
+  void queryClient.invalidateQueries({ queryKey: OWN_SELLER_KEY });
+  storeOrderInHistory(queryClient, order);
+}
+
+/** The history is updated in place, because a refetch requests every loaded page. */
+function storeOrderInHistory(queryClient: QueryClient, order: Order): void {
+  const queryKey = orderKeys.history;
+  queryClient.setQueryData<InfiniteData<OrderPage>>(
+    queryKey,
+    (history) => history && { ...history, pages: upsertOrderInPages(history.pages, order) },
+  );
+  // A fetch in flight would overwrite this update with pages that predate it.
+  if (queryClient.isFetching({ queryKey }) > 0) void queryClient.invalidateQueries({ queryKey });
+}
+
+/** An order that left `openOrders` without an event is still listed as open in the history. */
+export function refreshHistoryAfterLostEvent(queryClient: QueryClient, openOrders: Order[]): void {
+  const openOrderIds = new Set(openOrders.map(({ id }) => id));
+  const cachedOrders = queryClient.getQueryData<Order[]>(orderKeys.open) ?? [];
+  if (cachedOrders.some(({ id }) => !openOrderIds.has(id))) {
+    void queryClient.invalidateQueries({ queryKey: orderKeys.history });
   }
 }

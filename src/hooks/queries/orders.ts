@@ -12,7 +12,7 @@ import { isOrderOpen } from '../../services/api/orderStatus';
 import type { Order, OrderPage, OrderPing } from '../../services/api/schema';
 import { PERSISTED_QUERY } from '../../services/queryClient';
 import { useServices } from '../useServices';
-import { orderKeys, receiveOrder } from './orderCache';
+import { orderKeys, receiveOrder, refreshHistoryAfterLostEvent } from './orderCache';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 
 // An event between two server instances can be lost, so an open order is also polled.
@@ -28,6 +28,7 @@ export function useOpenOrders(): UseQueryResult<Order[]> {
       const page = await readData(
         services.api.GET('/orders', { params: { query: { status: 'open' } } }),
       );
+      refreshHistoryAfterLostEvent(services.queryClient, page.items);
       return page.items
         .map((order) => receiveOrder(services, order))
         .filter(isOrderOpen)

@@ -3,7 +3,7 @@ import type { Services } from '../../services/services';
 import { orderKeys, storeOrder } from './orderCache';
 import { SELLER_PROFILE_KEY } from './sellerProfile';
 
-/** Catches the cache up with events that the socket missed. An unchanged response costs no request. */
+/** Applies the changes whose socket events were lost. An unchanged response causes no request. */
 export function applyPingResponse(
   services: Services,
   { online, activeOrderId, pendingOffers }: PingResponse,

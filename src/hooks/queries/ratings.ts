@@ -16,7 +16,6 @@ export function useRateOrder(): UseMutationResult<Rating, Error, RatingInput> {
     },
     onSettled(_rating, _error, { orderId }) {
       void queryClient.invalidateQueries({ queryKey: orderKeys.getDetailKey(orderId) });
-      void queryClient.invalidateQueries({ queryKey: orderKeys.history });
     },
   });
 }

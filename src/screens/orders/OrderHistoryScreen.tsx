@@ -63,11 +63,12 @@ function mergeOrders(openOrders: Order[], history: Order[]): Order[] {
 function OrderRow({ order, previous }: { order: Order; previous?: Order }): ReactNode {
   const { t } = useTranslation();
   const isOpen = isOrderOpen(order);
-  const isFirstInSection = !previous || isOrderOpen(previous) !== isOpen;
+  // A list without open orders has one section, which needs no label.
+  const hasSectionLabel = previous ? isOrderOpen(previous) !== isOpen : isOpen;
 
   return (
     <>
-      {isFirstInSection && (
+      {hasSectionLabel && (
         <SectionLabel
           label={t(isOpen ? 'orders.inProgress' : 'orders.earlier')}
           className={previous ? 'pt-2' : 'pt-0'}
