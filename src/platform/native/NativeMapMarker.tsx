@@ -6,6 +6,8 @@ import type { Coordinates } from '../../utils/geo';
 import { MARKER_IMAGES, type MapMarker } from '../map';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// The native animation starts and ends a few frames after its JavaScript times.
+const GLIDE_MARGIN_MS = 100;
 
 export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -24,16 +26,24 @@ export function NativeMapMarker({
   const markerRef = useRef<MarkerInstance>(null);
   const [initialPosition] = useState(position);
   const targetPosition = useRef(position);
+  const glideEndsAtMs = useRef(0);
 
   // Animating to the first position can crash, because the native marker may not exist yet.
   useEffect(() => {
     const { lat, lng } = targetPosition.current;
-    if (!isGliding || (position.lat === lat && position.lng === lng)) return;
+    if (!isGliding || (position.lat === lat && position.lng === lng)) return undefined;
 
-    targetPosition.current = position;
-    // iOS truncates the duration to whole seconds.
-    const durationMs = Math.ceil(glideDurationMs / 1000) * 1000;
-    markerRef.current?.animateMarkerToCoordinate(convertToLatLng(position), durationMs);
+    function startGlide(): void {
+      // iOS truncates the duration to whole seconds.
+      const durationMs = Math.ceil(glideDurationMs / 1000) * 1000;
+      targetPosition.current = position;
+      glideEndsAtMs.current = Date.now() + durationMs + GLIDE_MARGIN_MS;
+      markerRef.current?.animateMarkerToCoordinate(convertToLatLng(position), durationMs);
+    }
+
+    // iOS discards an animation that is requested while another runs.
+    const timer = setTimeout(startGlide, Math.max(glideEndsAtMs.current - Date.now(), 0));
+    return () => clearTimeout(timer);
   }, [position, isGliding, glideDurationMs]);
 
   // Google Maps clips a child view and redraws it on every frame, so Android uses `image`. On iOS

@@ -2,9 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { animateMarkerToCoordinate, animateToRegion } from '../../../test/fakeMaps';
+import { ThemeProvider } from '../../theme/ThemeProvider';
 import { NativeMapView } from './NativeMapView';
 
 jest.mock('react-native-maps', () => jest.requireActual('../../../test/fakeMaps'));
+jest.useFakeTimers();
 
 const REGION = { lat: -30, lng: -51, latDelta: 0.01, lngDelta: 0.01 };
 
@@ -20,6 +22,11 @@ function buildMap({ scooterLat = -30, ...props } = {}) {
   return <NativeMapView label="Map" initialRegion={REGION} markers={[scooter]} {...props} />;
 }
 
+function moveScooter(scooterLat) {
+  screen.rerender(buildMap({ scooterLat }));
+  jest.advanceTimersByTime(1000);
+}
+
 beforeEach(() => jest.clearAllMocks());
 
 it('draws a marker through `image` on Android and as a child view on iOS', () => {
@@ -32,9 +39,9 @@ it('draws a marker through `image` on Android and as a child view on iOS', () =>
 });
 
 it('does not animate a marker to its first position', () => {
-  render(buildMap());
+  render(buildMap({ scooterLat: -30 }));
 
-  screen.rerender(buildMap());
+  moveScooter(-30);
 
   expect(animateMarkerToCoordinate).not.toHaveBeenCalled();
 });
@@ -42,11 +49,38 @@ it('does not animate a marker to its first position', () => {
 it('animates a marker to its second position in whole seconds', () => {
   render(buildMap({ scooterLat: -30 }));
 
-  screen.rerender(buildMap({ scooterLat: -30.001 }));
+  moveScooter(-30.001);
 
   expect(animateMarkerToCoordinate.mock.calls).toEqual([
     [{ latitude: -30.001, longitude: -51 }, 5000],
   ]);
+});
+
+describe('positions that arrive during an animation', () => {
+  beforeEach(() => {
+    render(buildMap({ scooterLat: -30 }));
+    [-30.001, -30.002, -30.003].forEach(moveScooter);
+  });
+
+  it('start no second animation', () => {
+    expect(animateMarkerToCoordinate).toHaveBeenCalledTimes(1);
+  });
+
+  it('move the marker to the latest one afterwards', () => {
+    jest.advanceTimersByTime(5000);
+
+    const latitudes = animateMarkerToCoordinate.mock.calls.map(([{ latitude }]) => latitude);
+    expect(latitudes).toEqual([-30.001, -30.003]);
+  });
+});
+
+it.each([true, false])('remounts at a theme change only when locked (%s)', (isLocked) => {
+  render(<ThemeProvider preference="light">{buildMap({ isLocked })}</ThemeProvider>);
+  const lightMap = screen.getByLabelText('Map');
+
+  screen.rerender(<ThemeProvider preference="dark">{buildMap({ isLocked })}</ThemeProvider>);
+
+  expect(screen.getByLabelText('Map') !== lightMap).toBe(isLocked);
 });
 
 it.each(['panDrag', 'touchMove', 'doublePress'])('reports %s as a gesture', (eventName) => {

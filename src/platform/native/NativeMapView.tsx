@@ -50,6 +50,8 @@ export function NativeMapView({
   return (
     <View style={StyleSheet.absoluteFill} onTouchMove={handleGesture}>
       <MapView
+        // Android reads `userInterfaceStyle` only at mount. A remount would lose the user's panning.
+        key={isLocked ? colorScheme : undefined}
         ref={mapRef}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
