@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
 import { OfferCountdown } from '../orders/OfferCountdown';
+import { calculateChangeCents } from '../orders/orderChange';
 
 interface OfferHeaderProps {
   offer: Order;
@@ -43,7 +44,7 @@ export function OfferHeader({ offer, laterOfferCount }: OfferHeaderProps): React
 export function OfferTerms({ offer }: { offer: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatters();
-  const changeCents = (offer.changeForCents ?? offer.subtotalCents) - offer.subtotalCents;
+  const changeCents = calculateChangeCents(offer);
 
   return (
     <View className="flex-row gap-2">

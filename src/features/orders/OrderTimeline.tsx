@@ -5,15 +5,17 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderStatus } from '../../services/api/schema';
 
-// A step with a long label gets a larger share of the width.
-const STEP_STYLES: Record<OrderStatus, { barClass: string; flex: number }> = {
-  pending: { barClass: 'bg-primary', flex: 1 },
-  accepted: { barClass: 'bg-primary', flex: 1.15 },
-  on_the_way: { barClass: 'bg-primary', flex: 1.4 },
-  delivered: { barClass: 'bg-success', flex: 1.15 },
-  cancelled: { barClass: 'bg-error', flex: 1.4 },
-  expired: { barClass: 'bg-outline', flex: 1 },
+const BAR_CLASSES: Record<OrderStatus, string> = {
+  pending: 'bg-primary',
+  accepted: 'bg-primary',
+  on_the_way: 'bg-primary',
+  delivered: 'bg-success',
+  cancelled: 'bg-error',
+  expired: 'bg-outline',
 };
+
+// Steps have equal widths, except that these labels need more than a quarter of a 320 dp card.
+const LONG_LABEL_STATUSES: OrderStatus[] = ['on_the_way', 'cancelled'];
 
 interface Step {
   status: OrderStatus;
@@ -39,9 +41,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { formatTime } = useFormatters();
 
   return (
-    <View role="list" className="flex-row gap-1.5">
+    <View role="list" className="flex-row gap-1">
       {listSteps(order).map(({ status, reachedAt }) => {
-        const { barClass, flex } = STEP_STYLES[status];
+        const barClass = reachedAt ? BAR_CLASSES[status] : 'bg-border';
         const label = t(`tracking.steps.${status}`);
         const time = reachedAt && formatTime(reachedAt);
         return (
@@ -50,9 +52,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
             accessible
             role="listitem"
             aria-label={`${label}, ${time ?? t('tracking.stepNotReached')}`}
-            style={{ flex }}
+            className={`flex-1 ${LONG_LABEL_STATUSES.includes(status) ? 'min-w-[69px]' : ''}`}
           >
-            <View className={`mb-1.5 h-1.5 rounded-full ${reachedAt ? barClass : 'bg-border'}`} />
+            <View className={`mb-1.5 h-1.5 rounded-full ${barClass}`} />
             <Text
               variant="captionStrong"
               color={reachedAt ? 'text' : 'textMuted'}

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
+import { pressButton } from '../../../test/actions';
 import { buildCatalogItem, buildSellerProfile, buildSellerUser } from '../../../test/factories';
 import { API_URL, buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
@@ -26,10 +27,6 @@ async function renderToggle({ profile = {}, permissions = GRANTED } = {}) {
   mockRoute('GET /sellers/me', buildSellerProfile(profile));
   await renderScreen('Today', { user: buildSellerUser(), platform: { location } });
   return screen.findByRole('switch', { name: 'Online' });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the online toggle', () => {

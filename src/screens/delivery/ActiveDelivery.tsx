@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { ContactButtons } from '../../features/orders/ContactButtons';
+import { BuyerRow } from '../../features/orders/PartyRows';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -37,13 +36,7 @@ export function ActiveDelivery({ order, buyer, address }: ActiveDeliveryProps): 
         <Notice tone="warning" icon="chatbubble-ellipses" message={address.deliveryInstructions} />
       )}
       <LocationOffNotice />
-      <View className="flex-row items-center gap-3">
-        <Avatar name={buyer.name} />
-        <Text variant="subtitle" numberOfLines={2} className="flex-1">
-          {buyer.name}
-        </Text>
-        <ContactButtons phone={buyer.phone} />
-      </View>
+      <BuyerRow buyer={buyer} />
       <CollectionSummary order={order} />
       <BackgroundLocationPrompt />
     </MapScreen>

@@ -2,24 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { calculateChangeCents } from '../../features/orders/orderChange';
 import { formatOrderItem } from '../../features/orders/orderItems';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
 
-/** What changes hands at the door: the payment, the change, the items and the empty containers. */
+/** The payment and empty containers to collect, and the change and items to deliver. */
 export function CollectionSummary({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { items, paymentMethod, subtotalCents, changeForCents } = order;
+  const { items, paymentMethod, subtotalCents } = order;
+  const changeCents = calculateChangeCents(order);
   const refillCount = items.reduce((count, item) => count + (item.isRefill ? item.qty : 0), 0);
 
   return (
     <View className="gap-0.5 rounded-input bg-surfaceVariant p-3">
       <AmountRow label={t(`delivery.collect.${paymentMethod}`)} amountCents={subtotalCents} />
-      {changeForCents !== null && changeForCents > subtotalCents && (
+      {changeCents > 0 && (
         <AmountRow
-          label={t('delivery.changeFor', { amount: formatMoney(changeForCents) })}
-          amountCents={changeForCents - subtotalCents}
+          label={t('delivery.changeFor', { amount: formatMoney(subtotalCents + changeCents) })}
+          amountCents={changeCents}
         />
       )}
       <Text variant="caption" color="textMuted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { ContactButtons } from '../../features/orders/ContactButtons';
+import { BuyerRow, SellerRow } from '../../features/orders/PartyRows';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { Order } from '../../services/api/schema';
 import { formatLocalityLine, formatStreetLine } from '../../utils/address';
@@ -12,30 +12,13 @@ import { joinDetails } from '../../utils/text';
 /** The other party and the address. The server omits what the user's role may not see. */
 export function OrderDeliveryCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   return (
     <Card>
       <SectionLabel label={t('orders.detail.delivery')} />
-      <OtherPartyRow order={order} />
+      {role === 'buyer' ? <SellerRow order={order} /> : <BuyerRow buyer={order.buyer} />}
       <AddressRows address={order.addressSnapshot} />
     </Card>
-  );
-}
-
-function OtherPartyRow({ order: { seller, buyer } }: { order: Order }): ReactNode {
-  const { t } = useTranslation();
-  const isBuyer = useCurrentUser().role === 'buyer';
-  const party = isBuyer ? seller : buyer;
-  if (!party) return null;
-
-  const vehicle = seller.vehicle !== 'other' && t(`common.vehicles.${seller.vehicle}`);
-  return (
-    <ListRow
-      icon="person"
-      tone="info"
-      title={party.name || t('common.deletedAccount')}
-      subtitle={isBuyer ? joinDetails(vehicle, seller.vehiclePlate) : undefined}
-      trailing={<ContactButtons phone={party.phone} />}
-    />
   );
 }
 

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../config/routes';
 import { OrderAgainButton } from '../../features/checkout/OrderAgainButton';
+import { GivenRatingCard } from '../../features/orders/GivenRatingCard';
 import { ProofPhoto } from '../../features/orders/ProofPhoto';
 import { QueryContent } from '../../features/screen/QueryContent';
 import { Screen } from '../../features/screen/Screen';
@@ -13,9 +14,9 @@ import { useOrder } from '../../hooks/queries/orders';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { Order } from '../../services/api/schema';
 import { OrderDeliveryCard } from './OrderDeliveryCard';
-import { OrderRatingCard } from './OrderRatingCard';
 import { OrderReceiptCard } from './OrderReceiptCard';
 import { OrderStatusCard } from './OrderStatusCard';
+import { RatePromptCard } from './RatePromptCard';
 import { useFollowOrder } from './useFollowOrder';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
@@ -48,7 +49,8 @@ function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactNode {
   return (
     <ScreenScroll footer={footer} onRefresh={onRefresh}>
       <OrderStatusCard order={order} />
-      <OrderRatingCard order={order} />
+      {order.canRate && <RatePromptCard orderId={order.id} />}
+      <GivenRatingCard rating={order.rating} />
       <OrderReceiptCard order={order} />
       <OrderDeliveryCard order={order} />
       <ProofPhoto order={order} />

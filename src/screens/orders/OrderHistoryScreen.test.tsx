@@ -1,11 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildOrder, buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
+import { emitServerEvent } from '../../../test/fakeSocket';
+import { buildCancelledOrder } from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/renderScreen';
+import { orderKeys } from '../../hooks/queries/orderCache';
 
 /** `pages` are the pages of the history. A page's cursor is its index. */
 function mockOrders({ openOrders = [], pages }) {
-  mockRoute('GET /orders', ({ query }) => {
+  return mockRoute('GET /orders', ({ query }) => {
     if (query.status === 'open') return { items: openOrders };
     const index = Number(query.cursor ?? 0);
     return { items: pages[index], nextCursor: pages[index + 1] && String(index + 1) };
@@ -60,6 +63,37 @@ it('loads the next page at the end of the list', async () => {
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
+it("adds an event's order to a history of 1,000 without requesting a page", async () => {
+  const pages = Array.from({ length: 50 }, (_page, pageIndex) =>
+    Array.from({ length: 20 }, (_order, index) =>
+      buildOrder({ id: `${pageIndex}-${index}`, status: 'expired' }),
+    ),
+  );
+  const ordersRoute = mockOrders({ pages });
+  const { queryClient } = await renderScreen('Orders');
+  await screen.findAllByText('Expired');
+  const { options } = queryClient.getQueryCache().find({ queryKey: orderKeys.history });
+  await act(() => queryClient.infiniteQuery({ ...options, pages: 50, staleTime: 0 }));
+  expect(queryClient.getQueryData(orderKeys.history).pages).toHaveLength(50);
+  ordersRoute.mockClear();
+
+  act(() => emitServerEvent('order:update', buildCancelledOrder()));
+
+  await screen.findByText('Cancelled');
+  expect(ordersRoute.mock.calls.map(([{ query }]) => query)).toEqual([{ status: 'open' }]);
+});
+
+it('ends an order whose event was lost at the next poll of the open orders', async () => {
+  mockOrders({ openOrders: [buildOrder()], pages: [[buildOrder()]] });
+  const { queryClient } = await renderScreen('Orders');
+  await screen.findByText('Waiting');
+  mockOrders({ pages: [[buildCancelledOrder()]] });
+
+  await act(() => queryClient.refetchQueries({ queryKey: orderKeys.open }));
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
 describe('the detail of an order', () => {
   it.each([true, false])('offers "Rate" only while canRate is true (%s)', async (canRate) => {
     await openOrderDetail({ canRate });
@@ -68,9 +102,15 @@ describe('the detail of an order', () => {
   });
 
   it('shows the change due for a cash payment', async () => {
-    await openOrderDetail({ paymentMethod: 'cash', changeForCents: 20_000 });
+    await openOrderDetail({ paymentReceived: true, paymentMethod: 'cash', changeForCents: 20_000 });
 
     expect(screen.getByText('R$85.00')).toBeOnTheScreen();
+  });
+
+  it('shows no change for a cash order that was not charged', async () => {
+    await openOrderDetail({ status: 'expired', paymentMethod: 'cash', changeForCents: 20_000 });
+
+    expect(screen.queryByText('R$85.00')).not.toBeOnTheScreen();
   });
 
   it('names the reason of a cancellation', async () => {

@@ -6,6 +6,7 @@ import { Divider } from '../../components/Divider';
 import { ProductTile } from '../../components/ProductTile';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { calculateChangeCents } from '../../features/orders/orderChange';
 import { formatOrderItem } from '../../features/orders/orderItems';
 import { useFormatters } from '../../i18n/formatters';
 import { isOrderOpen } from '../../services/api/orderStatus';
@@ -15,7 +16,9 @@ import { joinDetails } from '../../utils/text';
 export function OrderReceiptCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { items, subtotalCents, paymentMethod, changeForCents } = order;
+  const { items, subtotalCents, paymentMethod } = order;
+  const changeCents = calculateChangeCents(order);
+  const paymentStatus = getPaymentStatus(order);
 
   return (
     <Card>
@@ -35,13 +38,15 @@ export function OrderReceiptCard({ order }: { order: Order }): ReactNode {
           label={t('orders.detail.payment')}
           value={joinDetails(
             t(`common.paymentMethods.${paymentMethod}`),
-            t(`orders.detail.paymentStatuses.${getPaymentStatus(order)}`),
+            t(`orders.detail.paymentStatuses.${paymentStatus}`),
           )}
         />
-        {changeForCents !== null && (
+        {changeCents > 0 && paymentStatus !== 'notCharged' && (
           <ValueRow
-            label={t('orders.detail.changeFor', { amount: formatMoney(changeForCents) })}
-            value={formatMoney(changeForCents - subtotalCents)}
+            label={t('orders.detail.changeFor', {
+              amount: formatMoney(subtotalCents + changeCents),
+            })}
+            value={formatMoney(changeCents)}
           />
         )}
       </View>

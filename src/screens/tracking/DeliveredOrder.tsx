@@ -5,7 +5,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
+import { GivenRatingCard } from '../../features/orders/GivenRatingCard';
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
+import { SellerRow } from '../../features/orders/PartyRows';
 import { ProofPhoto } from '../../features/orders/ProofPhoto';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
@@ -17,7 +19,6 @@ import {
 import { StatusHero } from '../../features/tracking/StatusHero';
 import type { Order } from '../../services/api/schema';
 import { OrderSummary } from './OrderSummary';
-import { SellerRow } from './SellerRow';
 
 export function DeliveredOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
@@ -37,16 +38,7 @@ export function DeliveredOrder({ order }: { order: Order }): ReactNode {
           message={t('tracking.delivered.message', { name, minutes })}
         />
         <ProofPhoto order={order} />
-        {order.rating && (
-          <Card>
-            <ListRow
-              icon="star"
-              tone="warning"
-              title={t('rating.givenStars', { count: order.rating.stars })}
-              subtitle={order.rating.comment ?? undefined}
-            />
-          </Card>
-        )}
+        <GivenRatingCard rating={order.rating} />
         <Card>
           <OrderTimeline order={order} />
           <Divider />

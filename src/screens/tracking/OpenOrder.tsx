@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Divider } from '../../components/Divider';
 import { NotificationPermissionNotice } from '../../features/notifications/NotificationPermissionNotice';
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
+import { SellerRow } from '../../features/orders/PartyRows';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
 import type { Order } from '../../services/api/schema';
 import { ArrivalEstimate } from './ArrivalEstimate';
 import { OrderSummary } from './OrderSummary';
 import { CancelPendingButton, PendingHeading } from './PendingOrder';
-import { SellerRow } from './SellerRow';
 import { useLatestPing } from './useLatestPing';
 
 export function OpenOrder({ order }: { order: Order }): ReactNode {

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { getProductArtwork } from '../../components/ProductTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { calculateChangeCents } from '../../features/orders/orderChange';
 import { formatOrderItem } from '../../features/orders/orderItems';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
@@ -45,11 +46,10 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
 function usePaymentText(order: Order): string {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { paymentMethod, paymentReceived, changeForCents, subtotalCents } = order;
+  const { paymentMethod, paymentReceived } = order;
+  const changeCents = calculateChangeCents(order);
 
   if (paymentReceived) return t(`tracking.paymentMade.${paymentMethod}`);
-  if (changeForCents === null || changeForCents === subtotalCents) {
-    return t(`tracking.paymentDue.${paymentMethod}`);
-  }
-  return t('tracking.paymentWithChange', { change: formatMoney(changeForCents - subtotalCents) });
+  if (changeCents === 0) return t(`tracking.paymentDue.${paymentMethod}`);
+  return t('tracking.paymentWithChange', { change: formatMoney(changeCents) });
 }

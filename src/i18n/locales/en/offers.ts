@@ -4,7 +4,7 @@ export const offers = {
   laterOffers: '+{{offerCount}} waiting',
   bringChange: 'Bring {{amount}} in change',
   paymentHints: {
-    pix: 'Paid on delivery',
+    pix: 'Collect on delivery',
     cash: 'No change needed',
     card: 'Bring the card reader',
   },
@@ -17,7 +17,10 @@ export const offers = {
   declined: 'Order declined.',
   expired: 'The order expired without an answer.',
   cancelled: 'The customer cancelled the order.',
-  deletedItem: { title: "You can't accept this order", message: 'You deleted one of its items from your catalog.' },
+  deletedItem: {
+    title: "You can't accept this order",
+    message: 'You deleted one of its items from your catalog.',
+  },
   updateStock: {
     title: 'Update stock',
     message: 'Your catalog has too few for this order. Correct it to accept.',

@@ -34,7 +34,6 @@ export const orders = {
     delivery: 'Delivery',
     instructions: 'Note for the driver',
     hiddenAddress: 'The full address is shown only during the delivery.',
-    yourRating: 'Your rating',
     ratePrompt: 'How was this delivery?',
     rate: 'Rate',
   },

@@ -5,7 +5,7 @@ export const offers: typeof english = {
   titleWithAmount: 'Novo pedido de {{amount}}',
   laterOffers: '+{{offerCount}} na fila',
   bringChange: 'Leve {{amount}} de troco',
-  paymentHints: { pix: 'Pago na entrega', cash: 'Sem troco', card: 'Leve a maquininha' },
+  paymentHints: { pix: 'Receba na entrega', cash: 'Sem troco', card: 'Leve a maquininha' },
   stock_zero: 'Sem estoque',
   stock_one: '1 em estoque',
   stock_other: '{{count}} em estoque',
@@ -15,7 +15,10 @@ export const offers: typeof english = {
   declined: 'Pedido recusado.',
   expired: 'O pedido expirou sem resposta.',
   cancelled: 'O cliente cancelou o pedido.',
-  deletedItem: { title: 'Não dá para aceitar', message: 'Você excluiu do catálogo um item deste pedido.' },
+  deletedItem: {
+    title: 'Não dá para aceitar',
+    message: 'Você excluiu do catálogo um item deste pedido.',
+  },
   updateStock: {
     title: 'Atualize o estoque',
     message: 'Falta estoque para este pedido. Corrija para aceitar.',

@@ -36,7 +36,6 @@ export const orders: typeof english = {
     delivery: 'Entrega',
     instructions: 'Recado para o entregador',
     hiddenAddress: 'O endereço completo só aparece durante a entrega.',
-    yourRating: 'Sua avaliação',
     ratePrompt: 'Como foi a entrega?',
     rate: 'Avaliar',
   },
