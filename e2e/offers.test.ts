@@ -5,6 +5,7 @@ import {
   createOnlineSeller,
   getPositionAtDistance,
 } from './support/accounts';
+import { getButton, openTab } from './support/controls';
 import { setDeviceState } from './support/device';
 import { placeOrder } from './support/orders';
 import { expect, test } from './support/test';
@@ -24,10 +25,6 @@ function getOffer(page) {
   return page.getByRole('dialog', { name: 'New order' });
 }
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 test("a seller goes online, appears on a buyer's Home and accepts an offer", async ({
   openApp,
 }) => {
@@ -35,15 +32,15 @@ test("a seller goes online, appears on a buyer's Home and accepts an offer", asy
   const seller = await createApprovedSeller();
   const sellerPage = await openApp(seller, { device: { position: getPositionAtDistance(3) } });
 
-  await getButton(sellerPage, 'Allow location').click();
+  await getButton(sellerPage, 'dashboard.blockers.locationNotGranted.action').click();
   await sellerPage.getByRole('switch', { name: 'Online' }).click();
-  await getButton(sellerPage, 'Allow notifications').click();
+  await getButton(sellerPage, 'dashboard.notificationDialog.action').click();
   const buyerPage = await openApp(buyer);
   await expect(buyerPage.getByText('Carlos Lima')).toBeVisible();
   await expect(buyerPage.getByText('3.0 km')).toBeVisible();
 
   await placeOrder(buyer, seller);
-  await getButton(sellerPage, 'Accept').click();
+  await getButton(sellerPage, 'offers.accept').click();
   await expect(sellerPage.getByText('Rua Felipe Camarão, 410')).toBeVisible();
 });
 
@@ -68,23 +65,23 @@ test("an online seller's new position reaches the nearby list after a restart", 
 test('accepting 2 units against a stock of 5 leaves 3 in the catalog', async ({ openApp }) => {
   const { page } = await openOffer(openApp);
 
-  await getButton(page, 'Accept').click();
+  await getButton(page, 'offers.accept').click();
 
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await getButton(page, 'common.back').click();
+  await openTab(page, 'Catalog');
   await expect(page.getByText('3', { exact: true })).toBeVisible();
 });
 
 test('"Update stock" is fixed in the offer, which is then accepted', async ({ openApp }) => {
   const { page, seller } = await openOffer(openApp);
   await seller.api.PUT('/catalog', { body: { items: [{ ...seller.gas, stock: 1 }] } });
-  await getButton(page, 'Accept').click();
+  await getButton(page, 'offers.accept').click();
   await expect(getOffer(page)).toContainText('Update stock');
 
-  await getButton(page, 'One more: Cooking gas').click();
-  await getButton(page, 'Save and accept').click();
+  await getButton(page, 'common.increase', { name: 'Cooking gas' }).click();
+  await getButton(page, 'offers.updateStock.action').click();
 
-  await expect(getButton(page, 'Picked up / On the way')).toBeVisible();
+  await expect(getButton(page, 'delivery.pickUp')).toBeVisible();
   expect((await seller.api.GET('/catalog')).data.items).toMatchObject([{ stock: 3 - 2 }]);
 });
 
@@ -99,7 +96,7 @@ test('an offer survives a reload', async ({ openApp }) => {
 test('an offer appears on another tab', async ({ openApp }) => {
   const seller = await createOnlineSeller();
   const page = await openApp(seller);
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(page, 'Catalog');
 
   await placeOrder(await createBuyer(), seller);
 
@@ -109,7 +106,7 @@ test('an offer appears on another tab', async ({ openApp }) => {
 test("declining closes the offer and cancels the buyer's order", async ({ openApp }) => {
   const { page, buyer, order } = await openOffer(openApp);
 
-  await getButton(page, 'Decline').click();
+  await getButton(page, 'offers.decline').click();
 
   await expect(getOffer(page)).toBeHidden();
   expect((await buyer.api.GET(`/orders/${order.id}`)).data.cancelReason).toBe('declined');

@@ -4,7 +4,7 @@ import { getButton, getHeading } from '../support/controls';
 import { getProofPhoto, SELLER_DEVICE } from '../support/delivery';
 import { setDeviceState } from '../support/device';
 import { delayRequests } from '../support/network';
-import { createAcceptedOrder, createOnTheWayOrder } from '../support/orders';
+import { buildCashOrderFields, createAcceptedOrder, createOnTheWayOrder } from '../support/orders';
 import { expect, test } from '../support/test';
 import { getText, pickSample } from '../support/texts';
 
@@ -15,14 +15,7 @@ test('delivery: from accepted to delivered', async ({ openApp }) => {
   );
   const buyer = await createBuyer({ address: { deliveryInstructions } });
   const seller = await createOnlineSeller();
-  await createAcceptedOrder(buyer, seller, {
-    lines: [
-      { item: seller.gas, qty: 1 },
-      { item: seller.water, qty: 2 },
-    ],
-    paymentMethod: 'cash',
-    changeForCents: pickSample(20_000, 200_000),
-  });
+  await createAcceptedOrder(buyer, seller, buildCashOrderFields(seller));
   const page = await openApp(seller, {
     device: { ...SELLER_DEVICE, permissions: { location: 'granted' } },
   });

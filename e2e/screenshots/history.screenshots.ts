@@ -9,6 +9,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getButton, openTab } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
 import {
+  buildCashOrderFields,
   createAcceptedOrder,
   createDeliveredOrder,
   createOnTheWayOrder,
@@ -17,7 +18,7 @@ import {
 } from '../support/orders';
 import { advanceClock } from '../support/server';
 import { expect, test } from '../support/test';
-import { getText, pickSample } from '../support/texts';
+import { getText } from '../support/texts';
 
 /** Oldest first: a rated, a cancelled, an expired and an unrated order. */
 async function createHistory() {
@@ -31,14 +32,7 @@ async function createHistory() {
   await placeOrder(buyer, seller, { lines: [{ item: seller.water, qty: 2 }] });
   await advanceClock(60_000);
   await sendPing(seller, getPositionAtDistance(0.8));
-  await createDeliveredOrder(buyer, seller, {
-    lines: [
-      { item: seller.gas, qty: 1 },
-      { item: seller.water, qty: 2 },
-    ],
-    paymentMethod: 'cash',
-    changeForCents: pickSample(20_000, 200_000),
-  });
+  await createDeliveredOrder(buyer, seller, buildCashOrderFields(seller));
   return { buyer, seller };
 }
 
@@ -83,7 +77,7 @@ test("history: a seller's list and detail", async ({ openApp }) => {
   const page = await openApp(seller);
 
   await openTab(page, 'Orders');
-  await expect(page.getByText(getText('orders.earlier'))).toBeVisible();
+  await expect(getOrderCards(page, 'expired')).toBeVisible();
   await captureScreen(page, 'history-seller');
 
   const card = getOrderCards(page, 'delivered').first();

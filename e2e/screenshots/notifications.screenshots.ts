@@ -1,14 +1,11 @@
 import { createBuyer, createOnlineSeller } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { delayRequests, failRequests } from '../support/network';
+import { openNotifications } from '../support/notifications';
 import { createDeliveredOrder, placeOrder } from '../support/orders';
 import { advanceClock } from '../support/server';
 import { expect, test } from '../support/test';
 import { getText } from '../support/texts';
-
-function openNotifications(page) {
-  return page.getByRole('button', { name: getText('notifications.title') }).click();
-}
 
 test('notifications: list and offline', async ({ openApp }) => {
   const buyer = await createBuyer();

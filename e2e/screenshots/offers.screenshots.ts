@@ -1,27 +1,20 @@
 import { createBuyer, createOnlineSeller } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getButton } from '../support/controls';
-import { placeOrder, runOrderAction } from '../support/orders';
+import { openTracking, SELLER_DEVICE } from '../support/delivery';
+import { openNotifications } from '../support/notifications';
+import { buildCashOrderFields, placeOrder, runOrderAction } from '../support/orders';
 import { expect, test } from '../support/test';
-import { getText, pickSample } from '../support/texts';
-
-const device = { permissions: { location: 'granted', notifications: 'granted' } };
+import { getText } from '../support/texts';
 
 /** The page's clock is stopped, so that the offer outlasts the captures. */
 async function openOffer(openApp) {
   const buyer = await createBuyer();
   const seller = await createOnlineSeller();
-  const page = await openApp(seller, { device });
+  const page = await openApp(seller, { device: SELLER_DEVICE });
   await expect(page.getByText(getText('dashboard.summary.title'))).toBeVisible();
   await page.clock.setFixedTime(Date.now());
-  const order = await placeOrder(buyer, seller, {
-    lines: [
-      { item: seller.gas, qty: 1 },
-      { item: seller.water, qty: 2 },
-    ],
-    paymentMethod: 'cash',
-    changeForCents: pickSample(20_000, 200_000),
-  });
+  const order = await placeOrder(buyer, seller, buildCashOrderFields(seller));
   await expect(page.getByRole('timer')).toBeVisible();
   return { page, buyer, seller, order };
 }
@@ -65,13 +58,13 @@ test('offer: deleted item', async ({ openApp }) => {
 test("a buyer's notification notice", async ({ openApp }) => {
   const buyer = await createBuyer();
   const page = await openApp(buyer);
-  await page.getByRole('button', { name: getText('notifications.title') }).click();
+  await openNotifications(page);
   await expect(page.getByText(getText('notifications.empty.title'))).toBeVisible();
   await captureScreen(page, 'notifications-permission');
 
   await getButton(page, 'notifications.empty.action').click();
   await placeOrder(buyer, await createOnlineSeller());
-  await page.getByRole('button', { name: getText('home.activeOrder.action') }).click();
+  await openTracking(page);
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'notifications-permission-tracking');
 });

@@ -9,7 +9,9 @@ import { getButton, getHeading } from '../support/controls';
 import { getProofPhoto, openTracking } from '../support/delivery';
 import { dragMap } from '../support/device';
 import { delayRequests, failRequests } from '../support/network';
+import { openNotifications } from '../support/notifications';
 import {
+  buildCashOrderFields,
   createAcceptedOrder,
   createDeliveredOrder,
   createOnTheWayOrder,
@@ -89,14 +91,7 @@ test('tracking: from pending to an unresponsive driver', async ({ openApp }) => 
 
 test('tracking: delivered and rating', async ({ openApp }) => {
   const { buyer, seller, name } = await createParties();
-  const order = await createOnTheWayOrder(buyer, seller, {
-    lines: [
-      { item: seller.gas, qty: 1 },
-      { item: seller.water, qty: 2 },
-    ],
-    paymentMethod: 'cash',
-    changeForCents: pickSample(20_000, 200_000),
-  });
+  const order = await createOnTheWayOrder(buyer, seller, buildCashOrderFields(seller));
   const page = await openApp(buyer, BUYER_OPTIONS);
   await openTracking(page);
   await sendPing(seller, getPositionAtDistance(0.12));
@@ -179,11 +174,13 @@ test('tracking: loading and error', async ({ openApp }) => {
   const { buyer, seller } = await createParties();
   await createDeliveredOrder(buyer, seller);
   const [notification] = (await buyer.api.GET('/notifications')).data.items;
-  const page = await openApp(buyer, BUYER_OPTIONS);
-  await failRequests(page, /orders\/.+/);
+  const page = await openApp(buyer, {
+    ...BUYER_OPTIONS,
+    beforeLoad: (page) => failRequests(page, /orders/),
+  });
   const releaseRequests = await delayRequests(page, /orders\/.+/);
 
-  await page.getByRole('button', { name: getText('notifications.title') }).click();
+  await openNotifications(page);
   await page.getByRole('button', { name: notification.body }).click();
   await captureScreen(page, 'tracking-loading');
   releaseRequests();

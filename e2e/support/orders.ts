@@ -1,5 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
+import { pickSample } from './texts';
+
+/** One cylinder and two jugs, paid in cash with change. */
+export function buildCashOrderFields(seller) {
+  return {
+    lines: [
+      { item: seller.gas, qty: 1 },
+      { item: seller.water, qty: 2 },
+    ],
+    paymentMethod: 'cash',
+    changeForCents: pickSample(20_000, 200_000),
+  };
+}
 
 /** `lines` is a list of `{ item, qty }`; the default is one of the seller's gas item. */
 export async function placeOrder(
