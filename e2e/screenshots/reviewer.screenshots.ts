@@ -6,7 +6,7 @@ import { delayRequests, failRequests } from '../support/network';
 import { advanceClock } from '../support/server';
 import { expect, test } from '../support/test';
 import { getText, pickSample } from '../support/texts';
-import { createPendingSeller } from '../support/verification';
+import { createPendingSeller, submitVerification } from '../support/verification';
 
 const HOUR_MS = 3_600_000;
 
@@ -48,9 +48,16 @@ test('reviewer: queue and decision', async ({ openApp }) => {
   await getButton(page, 'reviewer.approval.confirm').waitFor();
   await captureScreen(page, 'reviewer-approve');
 
-  await reviewer.api.POST(`/verifications/${seller.id}/reject`, {
-    body: { reason: getText('reviewer.reasons.differentData.text') },
-  });
+  const body = { reason: getText('reviewer.reasons.differentData.text') };
+  await reviewer.api.POST(`/verifications/${seller.id}/reject`, { body });
+  await submitVerification(seller);
+  await getButton(page, 'reviewer.approval.confirm').click();
+  await page.getByText(getText('reviewer.review.resubmitted')).waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'reviewer-resubmitted');
+
+  await getButton(page, 'reviewer.approval.action').click();
+  await reviewer.api.POST(`/verifications/${seller.id}/reject`, { body });
   await getButton(page, 'reviewer.approval.confirm').click();
   await getButton(page, 'reviewer.review.backToQueue').waitFor();
   await captureScreen(page, 'reviewer-already-reviewed');

@@ -25,14 +25,14 @@ export async function createPendingSeller(fields = {}) {
   return seller;
 }
 
-export async function approveSeller(seller) {
+export async function approveSeller(seller, body = {}) {
   const reviewer = await createReviewer();
-  return reviewer.client.post(`/verifications/${seller.id}/approve`);
+  return reviewer.client.post(`/verifications/${seller.id}/approve`).send(body);
 }
 
-export async function rejectSeller(seller, reason = 'Documento ilegível') {
+export async function rejectSeller(seller, { reason = 'Documento ilegível', ...body } = {}) {
   const reviewer = await createReviewer();
-  return reviewer.client.post(`/verifications/${seller.id}/reject`).send({ reason });
+  return reviewer.client.post(`/verifications/${seller.id}/reject`).send({ reason, ...body });
 }
 
 export async function createRejectedSeller(fields = {}) {

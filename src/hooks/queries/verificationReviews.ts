@@ -42,22 +42,21 @@ export function useVerification(sellerId: string): UseQueryResult<Verification> 
   });
 }
 
-export function useReviewVerification(
-  sellerId: string,
-): UseMutationResult<unknown, Error, ReviewDecision> {
+export function useReviewVerification({
+  sellerId,
+  submittedAt,
+}: Verification): UseMutationResult<unknown, Error, ReviewDecision> {
   const { api, queryClient } = useServices();
   const params = { path: { sellerId } };
   return useMutation({
     mutationFn: (decision) =>
       decision.verification === 'approved'
-        ? readData(api.POST('/verifications/{sellerId}/approve', { params }))
-        : readData(
-            api.POST('/verifications/{sellerId}/reject', {
-              params,
-              body: { reason: decision.reason },
-            }),
-          ),
-    // After ALREADY_REVIEWED, the refetch brings the other reviewer's decision.
+        ? api.POST('/verifications/{sellerId}/approve', { params, body: { submittedAt } })
+        : api.POST('/verifications/{sellerId}/reject', {
+            params,
+            body: { submittedAt, reason: decision.reason },
+          }),
+    // After ALREADY_REVIEWED, the refetch brings the other reviewer's decision or a resubmission.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: VERIFICATIONS_KEY }),
   });
 }

@@ -21,7 +21,7 @@ interface DecisionButtonsProps {
 export function DecisionButtons({ submission, onDecided }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const review = useReviewVerification(submission.sellerId);
+  const review = useReviewVerification(submission);
   // The form outlives its sheet, so closing the sheet to check a photo keeps the typed reason.
   const rejectionForm = useRejectionForm();
   const [prompt, setPrompt] = useState<'approval' | 'rejection' | null>(null);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -21,8 +21,13 @@ export function VerificationReviewScreen({
   const query = useVerification(route.params.sellerId);
   const pendingSubmission = query.data?.verification === 'pending_review' ? query.data : null;
 
+  // The key closes an open prompt when a refetch brings a resubmission.
   const footer = pendingSubmission ? (
-    <DecisionButtons submission={pendingSubmission} onDecided={navigation.goBack} />
+    <DecisionButtons
+      key={pendingSubmission.submittedAt}
+      submission={pendingSubmission}
+      onDecided={navigation.goBack}
+    />
   ) : (
     <Button label={t('reviewer.review.backToQueue')} onPress={navigation.goBack} />
   );
@@ -36,6 +41,7 @@ export function VerificationReviewScreen({
         {(submission) => (
           <ScreenScroll footer={footer} onRefresh={query.refetch}>
             {!pendingSubmission && <DecisionNotice rejectReason={submission.rejectReason} />}
+            <ResubmissionNotice submittedAt={submission.submittedAt} />
             <SubmissionDetails submission={submission} />
           </ScreenScroll>
         )}
@@ -64,6 +70,14 @@ function DecisionNotice({ rejectReason }: { rejectReason: string | null }): Reac
       message={t('reviewer.review.alreadyApprovedMessage')}
     />
   );
+}
+
+function ResubmissionNotice({ submittedAt }: { submittedAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const [initialSubmittedAt] = useState(submittedAt);
+  if (submittedAt === initialSubmittedAt) return null;
+
+  return <Notice tone="info" icon="refresh-circle" message={t('reviewer.review.resubmitted')} />;
 }
 
 function SubmissionSkeleton(): ReactNode {

@@ -8,9 +8,10 @@ import {
   createPendingSeller,
   createRejectedSeller,
   rejectSeller,
+  submitVerification,
 } from '../../../test/factories/verifications.js';
 import { connectSocket, waitForEvent } from '../../../test/sockets.js';
-import { clock, dependencies } from '../../../test/testServer.js';
+import { advanceClock, clock, dependencies } from '../../../test/testServer.js';
 import { getSellerProfile } from '../sellers/profile.js';
 
 vi.mock('node:crypto', async (importOriginal) => {
@@ -41,6 +42,25 @@ describe.each([
     const response = await reviewSeller(await createRejectedSeller());
 
     expect(response).toMatchObject({ status: 409, body: { code: 'ALREADY_REVIEWED' } });
+  });
+
+  it('accepts the submittedAt of the latest submission', async () => {
+    const seller = await createPendingSeller();
+
+    const response = await reviewSeller(seller, { submittedAt: clock.getNow() });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('refuses the submittedAt of a submission that the seller has replaced', async () => {
+    const submittedAt = clock.getNow();
+    const seller = await createRejectedSeller();
+    advanceClock(1000);
+    await submitVerification(seller);
+
+    const response = await reviewSeller(seller, { submittedAt });
+
+    expect(response.body.message).toContain('is not the latest submission');
   });
 
   it.each([
@@ -96,13 +116,13 @@ it('records the reviewer and the time', async () => {
 it("shows the seller a rejection's reason", async () => {
   const seller = await createPendingSeller();
 
-  await rejectSeller(seller, 'A foto está cortada');
+  await rejectSeller(seller, { reason: 'A foto está cortada' });
 
   expect((await seller.client.get('/sellers/me')).body.rejectReason).toBe('A foto está cortada');
 });
 
 it('refuses a rejection with a blank reason', async () => {
-  const response = await rejectSeller(await createPendingSeller(), '  ');
+  const response = await rejectSeller(await createPendingSeller(), { reason: '  ' });
 
   expect(response.body.fieldErrors).toHaveProperty('reason');
 });

@@ -12,6 +12,8 @@ import { getVerification } from './verifications.js';
 interface Review {
   sellerId: string;
   reviewerId: string;
+  /** Identifies the submission that the reviewer saw. */
+  submittedAt?: string;
 }
 
 type Decision =
@@ -40,15 +42,12 @@ export function rejectVerification(
 
 async function recordDecision(
   transaction: Transaction,
-  { sellerId, reviewerId }: Review,
+  { sellerId, reviewerId, submittedAt }: Review,
   decision: Decision,
 ): Promise<Verification> {
   const { db, clock } = transaction;
   await lockSellerProfiles(transaction, [sellerId]);
-  const { verification } = await getVerification(transaction, sellerId);
-  if (verification !== 'pending_review') {
-    throw new ApiError('ALREADY_REVIEWED', `sellerId=${sellerId} is already ${verification}`);
-  }
+  assertPendingReview(await getVerification(transaction, sellerId), submittedAt);
 
   await db.update(sellerProfiles).set(decision).where(eq(sellerProfiles.userId, sellerId));
   await db
@@ -59,4 +58,19 @@ async function recordDecision(
     { userId: sellerId, kind: `verification_${decision.verification}`, refId: sellerId },
   ]);
   return getVerification(transaction, sellerId);
+}
+
+function assertPendingReview(
+  { sellerId, verification, submittedAt }: Verification,
+  expectedSubmittedAt?: string,
+): void {
+  if (verification !== 'pending_review') {
+    throw new ApiError('ALREADY_REVIEWED', `sellerId=${sellerId} is already ${verification}`);
+  }
+  if (expectedSubmittedAt && Date.parse(expectedSubmittedAt) !== submittedAt.getTime()) {
+    throw new ApiError(
+      'ALREADY_REVIEWED',
+      `sellerId=${sellerId}: submittedAt=${expectedSubmittedAt} is not the latest submission`,
+    );
+  }
 }

@@ -5,6 +5,7 @@ import { sellerProfileSchema } from '../sellers/schemas.js';
 import { checkSelfie } from './checkSelfie.js';
 import { approveVerification, rejectVerification } from './reviewVerification.js';
 import {
+  approvalSchema,
   photoParamsSchema,
   rejectionSchema,
   selfieCheckSchema,
@@ -84,11 +85,11 @@ export const verificationRoutes = [
     path: '/verifications/:sellerId/approve',
     summary: "Approve a verification and generate the seller's referral code",
     roles: ['reviewer'],
-    input: { params: sellerIdParamsSchema },
+    input: { params: sellerIdParamsSchema, body: approvalSchema },
     response: verificationSchema,
     errorCodes: ['ALREADY_REVIEWED'],
-    handler: (dependencies, { user, params }) =>
-      approveVerification(dependencies, { ...params, reviewerId: user.id }),
+    handler: (dependencies, { user, params, body }) =>
+      approveVerification(dependencies, { ...params, ...body, reviewerId: user.id }),
   }),
   defineRoute({
     method: 'post',
@@ -99,6 +100,6 @@ export const verificationRoutes = [
     response: verificationSchema,
     errorCodes: ['ALREADY_REVIEWED'],
     handler: (dependencies, { user, params, body }) =>
-      rejectVerification(dependencies, { ...params, reviewerId: user.id }, body.reason),
+      rejectVerification(dependencies, { ...params, ...body, reviewerId: user.id }, body.reason),
   }),
 ];

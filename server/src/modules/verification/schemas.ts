@@ -22,7 +22,13 @@ export const sellerIdParamsSchema = z.object({ sellerId: z.uuid().toLowerCase() 
 export const photoParamsSchema = sellerIdParamsSchema.extend({ photoId: z.uuid().toLowerCase() });
 
 export const selfieCheckSchema = z.object({ selfie: uploadedFileSchema });
-export const rejectionSchema = z.object({ reason: createTextSchema(300).min(1) });
+
+export const approvalSchema = z.object({
+  submittedAt: z.iso.datetime({ offset: true }).optional().meta({
+    description: 'Of the submission that the reviewer saw. Refused if the seller has resubmitted.',
+  }),
+});
+export const rejectionSchema = approvalSchema.extend({ reason: createTextSchema(300).min(1) });
 
 export const verificationInputSchema = z
   .object({

@@ -36,6 +36,7 @@ export const reviewer = {
     alreadyApproved: 'Already approved',
     alreadyApprovedMessage: 'There is nothing left to do here.',
     alreadyRejected: 'Already rejected',
+    resubmitted: 'The driver has just resubmitted. Check the new photos and details.',
     backToQueue: 'Back to the queue',
   },
   approval: {

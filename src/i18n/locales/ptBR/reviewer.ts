@@ -38,6 +38,7 @@ export const reviewer: typeof english = {
     alreadyApproved: 'Cadastro já aprovado',
     alreadyApprovedMessage: 'Não há mais nada a fazer aqui.',
     alreadyRejected: 'Cadastro já recusado',
+    resubmitted: 'O cadastro acabou de ser reenviado. Confira as novas fotos e os dados.',
     backToQueue: 'Voltar para a fila',
   },
   approval: {
