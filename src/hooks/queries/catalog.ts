@@ -24,13 +24,18 @@ interface CatalogItemEdit {
   itemId: string;
   fields?: Partial<Omit<CatalogItemInput, 'id' | 'version' | 'stock'>>;
   stockDelta?: number;
+  /** The stock that the seller typed, which identifies a repeat after a lost response. */
+  typedStock?: number;
 }
 
 type CatalogMutation<Variables> = UseMutationResult<CatalogItem[], Error, Variables>;
 
 export function applyEdit(item: CatalogItem, edit: Omit<CatalogItemEdit, 'itemId'>): CatalogItem {
-  const stock = item.stock + (edit.stockDelta ?? 0);
-  return { ...item, ...edit.fields, stock: Math.min(Math.max(stock, 0), MAX_STOCK) };
+  const { fields, stockDelta = 0, typedStock } = edit;
+  // A decrease always applies, because an order could also have produced the typed stock.
+  const isRepeatedIncrease = stockDelta > 0 && item.stock === typedStock;
+  const stock = isRepeatedIncrease ? item.stock : item.stock + stockDelta;
+  return { ...item, ...fields, stock: Math.min(Math.max(stock, 0), MAX_STOCK) };
 }
 
 async function fetchCatalog(api: ApiClient): Promise<CatalogItem[]> {

@@ -40,7 +40,8 @@ export function ItemEditor({ item, category = 'gas', onSaved }: ItemEditorProps)
 
   function saveItem({ stock, baseStock, ...fields }: ItemFormOutput): void {
     const options = { onSuccess: handleSuccess };
-    if (item) editItem.mutate({ itemId: item.id, fields, stockDelta: stock - baseStock }, options);
+    const edit = { fields, stockDelta: stock - baseStock, typedStock: stock };
+    if (item) editItem.mutate({ ...edit, itemId: item.id }, options);
     else saveItems.mutate([{ ...fields, stock }], options);
   }
 

@@ -52,7 +52,7 @@ export function StockChangeNotice({
   const { t } = useTranslation();
   const { control, getValues, resetField } = form;
   const baseStock = useController({ control, name: 'baseStock' }).field.value;
-  const stockDelta = Number.parseInt(useWatch({ control, name: 'stock' }), 10) - baseStock;
+  const typedStock = Number.parseInt(useWatch({ control, name: 'stock' }), 10);
 
   useEffect(() => {
     if (getValues('stock') !== String(getValues('baseStock'))) return;
@@ -60,8 +60,8 @@ export function StockChangeNotice({
     resetField('baseStock', { defaultValue: item.stock });
   }, [item.stock, getValues, resetField]);
 
-  if (item.stock === baseStock || Number.isNaN(stockDelta)) return null;
-  const result = applyEdit(item, { stockDelta }).stock;
+  const result = applyEdit(item, { stockDelta: typedStock - baseStock, typedStock }).stock;
+  if (item.stock === baseStock || result === typedStock || Number.isNaN(result)) return null;
   return (
     <Notice
       tone="info"

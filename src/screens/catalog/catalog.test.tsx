@@ -91,6 +91,20 @@ describe('form of an item with a stock of 5', () => {
     expect(storedItem.stock).toBe(18);
   });
 
+  it('raises the stock once when a save is repeated after a lost response', async () => {
+    mockRoute('PUT /catalog', saveItem).mockImplementationOnce((request) => {
+      saveItem(request);
+      throwNetworkError();
+    });
+    await fillField('Stock', '20');
+    await pressButton('Save item');
+    await screen.findByText(/couldn't reach Botijá/);
+
+    await submitForm();
+
+    expect(storedItem.stock).toBe(20);
+  });
+
   it('saves the exact stock that was typed after the form showed a decrement', async () => {
     decrementStoredStock(2);
     act(() => emitServerEvent('connect'));
