@@ -22,7 +22,8 @@ const ANIMATION = { duration: DURATIONS_MS.entrance };
 // By default the library makes a whole sheet one accessible element, which hides its controls.
 const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
-export const IsInSheetContext = createContext(false);
+/** Receives the focus changes of a sheet's text field. Null outside a sheet. */
+export const SheetFieldContext = createContext<((isFocused: boolean) => void) | null>(null);
 
 // The library remounts a footer or backdrop whose component changes, so they read their data here.
 const SheetContext = createContext<{ footer: ReactNode; canClose: boolean }>({
@@ -43,7 +44,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet as tall as its content, open while mounted. */
+/** A bottom sheet as tall as its content, open while mounted. A text field must be last in it. */
 export function Sheet({
   title,
   subtitle,
@@ -56,10 +57,20 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const canClose = onClose !== undefined;
 
   function closeSheet(): void {
     if (canClose) sheetRef.current?.close();
+  }
+
+  function scrollToEnd(): void {
+    scrollRef.current?.scrollToEnd();
+  }
+
+  // The library shortens a tall sheet for the keyboard, but does not scroll to the focused field.
+  function revealFocusedField(): void {
+    if (isFieldFocused) scrollToEnd();
   }
 
   const paddedFooter = (
@@ -88,11 +99,15 @@ export function Sheet({
           footerComponent={Footer}
           onClose={onClose}
         >
-          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedField}
+          >
             <View className="gap-3 px-4" style={{ paddingBottom: footerHeight }}>
               {header ?? <TitleRow title={title} subtitle={subtitle} onClose={closeSheet} />}
-              <ScrollToEndContext value={() => scrollRef.current?.scrollToEnd()}>
-                <IsInSheetContext value={true}>{children}</IsInSheetContext>
+              <ScrollToEndContext value={scrollToEnd}>
+                <SheetFieldContext value={setIsFieldFocused}>{children}</SheetFieldContext>
               </ScrollToEndContext>
             </View>
           </BottomSheetScrollView>

@@ -4,7 +4,7 @@ import { usePlatform } from '../platform/PlatformContext';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
-import { IsInSheetContext } from './Sheet';
+import { SheetFieldContext } from './Sheet';
 import { Text } from './Text';
 
 const SINGLE_LINE_STYLE = { minHeight: 52, paddingVertical: 0 };
@@ -46,7 +46,8 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const { SheetTextInput } = usePlatform();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const reportFocusToSheet = use(SheetFieldContext);
+  const Input = reportFocusToSheet ? SheetTextInput : TextInput;
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
 
   return (
@@ -73,10 +74,12 @@ export function TextField({
           ]}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocusToSheet?.(true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocusToSheet?.(false);
             onBlur?.(event);
           }}
           {...inputProps}

@@ -1,9 +1,8 @@
-import { use, useEffect, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { AmountField } from '../../components/AmountField';
 import { ScrollToEndContext } from '../../components/ScrollToEndContext';
-import { IsInSheetContext } from '../../components/Sheet';
 import { useFormatters } from '../../i18n/formatters';
 import { getFirstName } from '../../utils/names';
 import type { Checkout } from './useCheckout';
@@ -18,15 +17,7 @@ export function ChangeForField({ checkout, shouldReveal }: ChangeForFieldProps):
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const scrollToEnd = use(ScrollToEndContext);
-  const isInSheet = use(IsInSheetContext);
   const { control, payment } = checkout.paymentForm;
-
-  // Unlike a screen, a sheet that the keyboard has shortened does not scroll to the focused field.
-  useEffect(() => {
-    if (!isInSheet) return undefined;
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollToEnd);
-    return () => subscription.remove();
-  }, [isInSheet, scrollToEnd]);
 
   function getHint(): string {
     const changeDueCents = (payment.changeForCents ?? 0) - checkout.subtotalCents;
@@ -47,7 +38,6 @@ export function ChangeForField({ checkout, shouldReveal }: ChangeForFieldProps):
         placeholder={t('checkout.change.placeholder')}
         hint={getHint()}
         readOnly={checkout.isSending}
-        onFocus={isInSheet ? scrollToEnd : undefined}
       />
     </View>
   );
