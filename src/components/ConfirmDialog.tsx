@@ -17,6 +17,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The request was sent, so the dialog can no longer be cancelled. */
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -41,8 +42,13 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+
+  function handleBackPress(): void {
+    if (!isLoading) onBackPress();
+  }
+
   return (
-    <Overlay label={title} onBackPress={onBackPress}>
+    <Overlay label={title} onBackPress={handleBackPress}>
       <Animated.View
         entering={FadeIn.duration(DURATIONS_MS.entrance)}
         style={StyleSheet.absoluteFill}
@@ -73,6 +79,7 @@ export function ConfirmDialog({
               <Button
                 label={cancelLabel ?? t('common.cancel')}
                 variant="outline"
+                isDisabled={isLoading}
                 onPress={onCancel}
               />
             </View>

@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -8,11 +8,12 @@ import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   useBackInterceptor(hasChanges, setBlockedAction);
 
-  if (!blockedAction) return null;
+  if (!blockedAction || !isFocused) return null;
   return (
     <ConfirmDialog
       isDestructive

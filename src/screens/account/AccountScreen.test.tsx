@@ -160,6 +160,19 @@ describe('deletion', () => {
     expect(await screen.findByText(/You have an order in progress/)).toBeOnTheScreen();
   });
 
+  it('cannot be cancelled once the request was sent', async () => {
+    let sendResponse;
+    mockRoute('POST /me/deletion', () => new Promise((resolve) => (sendResponse = resolve)));
+    await renderScreen('DeleteAccount');
+    await pressButton('Request deletion');
+
+    await pressButton('Delete my data');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled());
+    sendResponse(buildErrorResponse('OPEN_ORDER_EXISTS'));
+    await screen.findByText(/You have an order in progress/);
+  });
+
   it('replaces the app with the purge date, 14 days after the request', async () => {
     const user = buildUser({ deletionRequestedAt: '2027-01-05T12:00:00' });
 

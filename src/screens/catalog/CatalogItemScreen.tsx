@@ -17,6 +17,8 @@ export function CatalogItemScreen({ navigation, route }: ScreenProps<'CatalogIte
   const query = useCatalog();
   const deleteItem = useDeleteCatalogItem();
   const item = query.data?.find(({ id }) => id === catalogItemId);
+  // The screen stays in view during its closing animation.
+  const isClosing = deleteItem.isPending || deleteItem.isSuccess;
   const closeScreen = (): void => navigation.popTo('Tabs');
 
   if (!catalogItemId) {
@@ -44,7 +46,7 @@ export function CatalogItemScreen({ navigation, route }: ScreenProps<'CatalogIte
           item ? (
             <ItemEditor item={item} onSaved={closeScreen} />
           ) : (
-            <MissingItem onClose={closeScreen} />
+            !isClosing && <MissingItem onClose={closeScreen} />
           )
         }
       </QueryContent>
