@@ -1,4 +1,5 @@
 import { createBuyer, createDraftSeller, createReviewer } from './support/accounts';
+import { startSignUp } from './support/auth';
 import { openTab } from './support/controls';
 import { expect, test } from './support/test';
 import { CAMERA_GRANTED, takeSamplePhoto } from './support/verification';
@@ -23,11 +24,7 @@ async function takePhotosAndSubmit(page) {
 }
 
 async function signUpAsSeller(page, name) {
-  await page.getByRole('tab', { name: 'Create account' }).click();
-  await page.getByRole('radio', { name: 'Seller' }).click();
-  await page.getByRole('textbox', { name: 'Full name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Phone' }).fill('+55 51 99876-5432');
-  await pressButton(page, 'Continue');
+  await startSignUp(page, { role: 'seller', name });
   await page.getByRole('textbox', { name: 'Email' }).fill('paulo@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('correct horse battery');
   await pressButton(page, 'Create account');

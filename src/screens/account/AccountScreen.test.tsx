@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fakePlatform } from '../../../dev/fakes/fakePlatform';
+import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser, buildUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
@@ -9,10 +10,6 @@ import { renderScreen } from '../../../test/renderScreen';
 import { readUnsentProof } from '../../services/unsentProof';
 
 const PASSKEY = { id: 'passkey-1', createdAt: '2027-01-05T12:00:00.000Z', lastUsedAt: null };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Returns the function that reads the server's user. */
 function mockProfileRoutes() {
@@ -35,7 +32,7 @@ describe('profile', () => {
     mockProfileRoutes();
     await renderScreen('Account');
     await pressButton('Edit profile');
-    await userEvent.paste(screen.getByLabelText('Full name'), 'Ana Lima');
+    await fillField('Full name', 'Ana Lima');
 
     await pressButton('Save');
 
@@ -103,7 +100,7 @@ describe('password and passkeys', () => {
     mockRoute('PUT /me/password', buildUser({ hasPassword: true }));
     await renderScreen('SignInMethods', { user: buildUser({ hasPassword: false }) });
     await pressButton(/Create a password/);
-    await userEvent.paste(screen.getByLabelText('New password'), 'a new password');
+    await fillField('New password', 'a new password');
 
     await pressButton('Save password');
 

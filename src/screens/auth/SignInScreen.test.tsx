@@ -1,14 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fakePlatform } from '../../../dev/fakes/fakePlatform';
+import { fillField, pressButton } from '../../../test/actions';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 
 async function submitCredentials({ email = 'ana@example.com', password = 'a password' } = {}) {
   await renderScreen('SignIn', { user: null });
-  await userEvent.paste(screen.getByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 function mockWrongCredentials() {
@@ -54,7 +55,7 @@ it('tells a suspended user why they cannot sign in', async () => {
 
 it('keeps the typed email after a visit to the other tab', async () => {
   await renderScreen('SignIn', { user: null });
-  await userEvent.paste(screen.getByLabelText('Email'), 'ana@example.com');
+  await fillField('Email', 'ana@example.com');
   await userEvent.press(screen.getByRole('tab', { name: 'Create account' }));
 
   await userEvent.press(screen.getByRole('tab', { name: 'Sign in' }));
@@ -65,7 +66,7 @@ it('keeps the typed email after a visit to the other tab', async () => {
 it('reveals the password on "Show password"', async () => {
   await renderScreen('SignIn', { user: null });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  await pressButton('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
@@ -74,11 +75,11 @@ it('offers sign-in with an email that is already registered', async () => {
   mockRoute('POST /auth/sign-up', buildErrorResponse('EMAIL_TAKEN'));
   const params = { role: 'buyer', name: 'Ana Souza', phone: '51998765432', rememberMe: true };
   await renderScreen('SignUp', { user: null, params });
-  await userEvent.paste(screen.getByLabelText('Email'), 'ana@example.com');
-  await userEvent.paste(screen.getByLabelText('Password'), 'a password');
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await fillField('Email', 'ana@example.com');
+  await fillField('Password', 'a password');
+  await pressButton('Create account');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Sign in with this email' }));
+  await pressButton('Sign in with this email');
 
   await screen.findByRole('tab', { name: 'Sign in', selected: true });
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
@@ -88,7 +89,7 @@ it('offers the support contact when password reset is disabled', async () => {
   mockRoute('GET /config', { supportContact: 'help@example.com', isPasswordResetEnabled: false });
   await renderScreen('SignIn', { user: null });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Forgot password?' }));
+  await pressButton('Forgot password?');
 
   expect(await screen.findByText(/Reach us at help@example.com/)).toBeOnTheScreen();
 });
