@@ -2,6 +2,7 @@ import { createBuyer, createOnlineSeller, createReviewer } from '../support/acco
 import { completePasskeyPopup, openAccountRow, signIn, startSignUp } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getField, getHeading, openTab } from '../support/controls';
+import { confirmDeliveryWithPhoto, SELLER_DEVICE } from '../support/delivery';
 import { delayRequests, failRequests } from '../support/network';
 import { createOnTheWayOrder, placeOrder, runOrderAction } from '../support/orders';
 import { expect, test } from '../support/test';
@@ -40,8 +41,7 @@ test('account: buyer', async ({ openApp }) => {
 test('account: seller', async ({ openApp }) => {
   const seller = await createOnlineSeller();
   await createOnTheWayOrder(await createBuyer(), seller);
-  const permissions = { location: 'granted', backgroundLocation: 'granted' };
-  const page = await openApp(seller, { device: { permissions } });
+  const page = await openApp(seller, { device: SELLER_DEVICE });
 
   await getButton(page, 'common.back').click();
   await openTab(page, 'Account');
@@ -53,6 +53,20 @@ test('account: seller', async ({ openApp }) => {
   await openAccountRow(page, 'account.signOut.action');
   await expect(page.getByText(getText('account.signOut.activeDelivery'))).toBeVisible();
   await captureScreen(page, 'account-seller-sign-out');
+});
+
+test('account: sign-out with an unsent proof', async ({ openApp }) => {
+  const seller = await createOnlineSeller();
+  await createOnTheWayOrder(await createBuyer(), seller);
+  const page = await openApp(seller, { device: SELLER_DEVICE });
+  await failRequests(page, /deliver$/);
+  await confirmDeliveryWithPhoto(page);
+  await getButton(page, 'delivery.upload.sendNow').waitFor();
+
+  await getButton(page, 'common.back').click();
+  await openAccountRow(page, 'account.signOut.action');
+  await expect(page.getByText(getText('account.signOut.unsentProof'))).toBeVisible();
+  await captureScreen(page, 'account-sign-out-unsent-proof');
 });
 
 test('account: password and passkeys', async ({ openApp }) => {

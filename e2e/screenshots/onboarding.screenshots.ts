@@ -1,6 +1,7 @@
 import { createApprovedSeller, createDraftSeller, createReviewer } from '../support/accounts';
+import { openAccountRow } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
-import { getButton, getField } from '../support/controls';
+import { getButton, getField, getHeading } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
 import { expect, test } from '../support/test';
 import { getText } from '../support/texts';
@@ -116,4 +117,19 @@ test('onboarding: camera blocked, discard and not started', async ({ openApp }) 
   await getButton(page, 'dashboard.blockers.draft.action').click();
   await getButton(page, 'onboarding.status.draft.action').waitFor();
   await captureScreen(page, 'onboarding-status-draft');
+});
+
+test('onboarding: status error and loading', async ({ openApp }) => {
+  const page = await openApp(await createApprovedSeller(), {
+    beforeLoad: (page) => failRequests(page, /sellers\/me$/),
+  });
+
+  await openAccountRow(page, 'onboarding.status.title');
+  await expect(getHeading(page, 'common.loadFailed')).toBeVisible();
+  await captureScreen(page, 'onboarding-status-error');
+
+  await delayRequests(page, /sellers\/me$/);
+  await getButton(page, 'common.tryAgain').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'onboarding-status-loading');
 });

@@ -32,10 +32,17 @@ export function SkeletonBlock({ className }: { className: string }): ReactNode {
   return <View className={`bg-border ${className}`} />;
 }
 
-/** Stands in for a list of cards that each hold a tile and two lines of text. */
-export function RowsSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+interface RowsSkeletonProps {
+  rowCount: number;
+  /** SkeletonBlocks above the rows. */
+  children?: ReactNode;
+}
+
+/** The placeholder of a list of cards that each hold a tile and two lines of text. */
+export function RowsSkeleton({ rowCount, children }: RowsSkeletonProps): ReactNode {
   return (
     <Skeleton>
+      {children}
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-4">
           <SkeletonBlock className="h-11 w-11 rounded-tile" />

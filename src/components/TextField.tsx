@@ -1,5 +1,5 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
@@ -67,6 +67,9 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // iOS takes the caret's colour from here. Android would draw an opaque highlight.
+          selectionColor={Platform.select({ ios: colors.primary })}
           style={[
             INPUT_STYLE,
             inputProps.multiline ? MULTILINE_STYLE : SINGLE_LINE_STYLE,

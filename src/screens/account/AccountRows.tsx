@@ -31,7 +31,7 @@ export function VerificationRow(): ReactNode {
     <ListRow
       icon="id-card"
       tone="primary"
-      title={t('account.verification.title')}
+      title={t('onboarding.status.title')}
       subtitle={profile && t(`account.verification.${profile.verification}`)}
       onPress={() => navigation.navigate('VerificationStatus')}
     />

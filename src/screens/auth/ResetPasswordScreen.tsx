@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
@@ -45,7 +46,14 @@ export function ResetPasswordScreen({
 
   return (
     <AuthLayout title={t('auth.reset.confirm.title')} artwork="envelope">
-      <Text color="textMuted">{t('auth.reset.confirm.message', { email: params.email })}</Text>
+      <View accessible className="rounded-input bg-surfaceVariant p-3">
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {params.email}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('auth.reset.confirm.message')}
+        </Text>
+      </View>
       <FormField
         control={form.control}
         name="code"

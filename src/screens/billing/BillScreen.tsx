@@ -51,9 +51,8 @@ export function BillScreen({ navigation, route }: TabScreenProps<'Bill'>): React
 
 function BillsSkeleton(): ReactNode {
   return (
-    <>
+    <RowsSkeleton rowCount={3}>
       <SkeletonBlock className="h-48 rounded-sheet" />
-      <RowsSkeleton rowCount={3} />
-    </>
+    </RowsSkeleton>
   );
 }

@@ -70,9 +70,10 @@ function StatusContent({ profile }: { profile: SellerProfile }): ReactNode {
 
 function StatusSkeleton(): ReactNode {
   return (
-    <>
-      <SkeletonBlock className="my-8 h-32 w-32 self-center rounded-full" />
-      <RowsSkeleton rowCount={3} />
-    </>
+    <RowsSkeleton rowCount={3}>
+      <SkeletonBlock className="mb-2 mt-8 h-32 w-32 self-center rounded-full" />
+      <SkeletonBlock className="h-5 w-2/5 self-center rounded-full" />
+      <SkeletonBlock className="mb-8 h-3.5 w-3/4 self-center rounded-full" />
+    </RowsSkeleton>
   );
 }

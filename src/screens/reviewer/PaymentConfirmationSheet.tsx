@@ -40,7 +40,8 @@ export function PaymentConfirmationSheet({
       },
       onError(error) {
         if (getFailureCode(error) !== 'VALIDATION_FAILED') return;
-        form.setError('paymentRef', { message: t('reviewer.payment.repeatedReference') });
+        const message = t('reviewer.payment.repeatedReference');
+        form.setError('paymentRef', { message }, { shouldFocus: true });
       },
     }),
   );
@@ -63,6 +64,7 @@ export function PaymentConfirmationSheet({
         name="paymentRef"
         label={t('reviewer.payment.reference')}
         hint={t('reviewer.payment.hint')}
+        placeholder="E12345678…"
         icon="receipt-outline"
         autoCapitalize="none"
         autoCorrect={false}

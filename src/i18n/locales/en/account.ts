@@ -6,7 +6,6 @@ export const account = {
     saved_other: '{{count}} saved',
   },
   verification: {
-    title: 'Verification',
     draft: 'Not sent yet',
     pending_review: 'Under review',
     approved: 'Approved',
@@ -29,8 +28,8 @@ export const account = {
     emailHint: "You sign in with it, and it can't be changed.",
     phoneHints: {
       buyer: 'The driver sees it only during your delivery.',
-      seller: 'Buyers call this number about their delivery.',
-      reviewer: 'Buyers and drivers never see it.',
+      seller: 'Customers call this number about their delivery.',
+      reviewer: 'Customers and drivers never see it.',
     },
   },
   signInMethods: {
@@ -99,7 +98,7 @@ export const account = {
     sellerMessage: 'You will go offline and stop receiving orders.',
     unsentProof:
       "A delivery photo hasn't been sent yet. Signing out deletes it, and the order stays open.",
-    activeDelivery: 'You have a delivery in progress. The buyer will stop seeing where you are.',
+    activeDelivery: 'You have a delivery in progress. The customer will stop seeing where you are.',
   },
   deletion: {
     title: 'Delete my data',

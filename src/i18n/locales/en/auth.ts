@@ -38,7 +38,7 @@ export const auth = {
     },
     confirm: {
       title: 'Check your email',
-      message: 'If {{email}} has an account, a code is on its way.',
+      message: 'If this email has an account, a code is on its way.',
       code: '6-digit code',
       codeHint: 'It works for 15 minutes. Check your spam folder too.',
       incompleteCode: 'Enter the 6 digits from the email',

@@ -24,21 +24,21 @@ export const privacy = {
   sellerProfile: {
     title: 'Profile and phone',
     message:
-      'Buyers see your name, vehicle, plate, rating and catalog. Your buyer sees your phone during the delivery and for 24 hours after it.',
+      'Customers see your name, vehicle, plate, rating and catalog. Your customer sees your phone during the delivery and for 24 hours after it.',
   },
   identity: {
     title: 'CPF, selfie and document',
     message:
-      'To check who you are, with your ANP number if you give one. Our reviewers see them; buyers never do.',
+      'To check who you are, with your ANP number if you give one. Our reviewers see them; customers never do.',
   },
   position: {
     title: 'Location',
     message:
-      'While you are online, buyers see roughly where you are. Only your buyer sees the exact route, which we erase 30 days after the order.',
+      'While you are online, customers see roughly where you are. Only your customer sees the exact route, which we erase 30 days after the order.',
   },
   sales: {
     title: 'Orders, photos and bills',
-    message: 'For your history and your monthly bill. Only you and the buyer see a delivery photo.',
+    message: 'For your history and your monthly bill. Only you and the customer see a delivery photo.',
   },
   reviews: {
     title: 'Name, phone and reviews',

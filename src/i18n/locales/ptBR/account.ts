@@ -8,7 +8,6 @@ export const account: typeof english = {
     saved_other: '{{count}} salvos',
   },
   verification: {
-    title: 'Meu cadastro',
     draft: 'Ainda não enviado',
     pending_review: 'Em análise',
     approved: 'Aprovado',
