@@ -4,6 +4,7 @@ import { TONES, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
@@ -23,6 +24,8 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { container, content } = TONES[tone];
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
+
   return (
     <View className="gap-3 rounded-input p-3" style={{ backgroundColor: colors[container] }}>
       <View

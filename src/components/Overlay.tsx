@@ -11,6 +11,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { useAnnouncement } from './useAnnouncement';
 
 type OverlayStack = [ids: string[], setIds: Dispatch<SetStateAction<string[]>>];
 
@@ -49,6 +50,7 @@ export function Overlay({ label, onBackPress, children }: OverlayProps): ReactNo
     return true;
   });
 
+  useAnnouncement(label);
   useEffect(() => {
     Keyboard.dismiss();
     setOverlayIds((ids) => [...ids, id]);

@@ -14,6 +14,8 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -6,6 +6,7 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { SheetFieldContext } from './Sheet';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const SINGLE_LINE_STYLE = { minHeight: 52, paddingVertical: 0 };
 const MULTILINE_STYLE = { minHeight: 108, paddingVertical: 14, textAlignVertical: 'top' } as const;
@@ -49,6 +50,8 @@ export function TextField({
   const reportFocusToSheet = use(SheetFieldContext);
   const Input = reportFocusToSheet ? SheetTextInput : TextInput;
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
+  // A refused form focuses its first invalid field, so only that error is spoken.
+  useAnnouncement(isFocused ? error : undefined);
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -63,6 +66,7 @@ export function TextField({
         {icon && <Icon name={icon} color={isFocused ? 'primary' : 'textMuted'} />}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
@@ -90,7 +94,7 @@ export function TextField({
         {trailing}
       </View>
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       )}

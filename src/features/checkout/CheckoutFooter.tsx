@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useFormatters } from '../../i18n/formatters';
 import { SellerUnavailableNotice } from './SellerUnavailable';

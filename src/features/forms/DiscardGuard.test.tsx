@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { fillField, pressButton } from '../../../test/actions';
+import { emitLink, fillField, pressButton } from '../../../test/actions';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -26,9 +25,8 @@ describe('going back from an edited profile', () => {
 
   it('hides the dialog while another screen is on top', async () => {
     mockRoute('GET /sellers/by-code/K7MQ4X', buildErrorResponse('NOT_FOUND', 404));
-    const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
-    act(() => handleLink({ url: 'botija://seller/K7MQ4X' }));
+    act(() => emitLink('botija://seller/K7MQ4X'));
 
     await screen.findByText(/Code not found/);
     expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();

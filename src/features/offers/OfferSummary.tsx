@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
 import { OfferCountdown } from '../orders/OfferCountdown';

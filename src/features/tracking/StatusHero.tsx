@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Illustration, type IllustrationProps } from '../../components/Illustration';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 const SHORT_SCREEN_SCALE = 0.72;

@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useBillTexts } from '../../features/billing/useBillTexts';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { MonthlyBill } from '../../services/api/schema';
 import { joinDetails } from '../../utils/text';
 import { BillReceipt } from './BillReceipt';
@@ -21,7 +20,6 @@ export function BillSheet({ bill, onClose }: BillSheetProps): ReactNode {
   const { month, amount, statusDate } = useBillTexts(bill);
   const isPaid = bill.status === 'paid';
   const title = isPaid ? t('billing.receipt.title') : t('billing.pix.title', { amount });
-  useAnnouncement(title);
 
   return (
     <Sheet

@@ -6,7 +6,7 @@ import { LocalPhoto } from '../../features/photos/LocalPhoto';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useIsSendingProof, useSendProof } from '../../hooks/queries/unsentProof';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import type { UnsentProof } from '../../services/unsentProof';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { DiscardGuard } from '../../features/forms/DiscardGuard';
 import { Screen } from '../../features/screen/Screen';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import type { SellerProfile } from '../../services/api/schema';
 import { DetailsStep } from './DetailsStep';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PhotoCapture } from '../../features/photos/PhotoCapture';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import type { Selfie } from './useSelfie';
 
@@ -15,7 +14,6 @@ interface SelfieStepProps {
 export function SelfieStep({ selfie, onContinue }: SelfieStepProps): ReactNode {
   const { t } = useTranslation();
   const refusal = selfie.wasRefused ? t('errors.INVALID_FACE_COUNT') : undefined;
-  useAnnouncement(refusal);
 
   return (
     <PhotoCapture

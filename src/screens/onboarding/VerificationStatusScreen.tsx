@@ -10,7 +10,7 @@ import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { SupportLink } from '../../features/support/SupportLink';
 import { useSellerProfile } from '../../hooks/queries/sellerProfile';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { SellerProfile, VerificationStatus } from '../../services/api/schema';
 import { NextStepButton } from './NextStepButton';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { emitLink } from '../../../test/actions';
 import { buildSellerDetail, buildSellerUser, buildSession } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -14,10 +15,6 @@ beforeEach(() => {
   mockRoute(LOOKUP_ROUTE, buildSellerDetail());
   mockRoute('GET /sellers/seller-1', buildSellerDetail());
 });
-
-function emitLink(url) {
-  jest.mocked(Linking.addEventListener).mock.calls.forEach(([, listener]) => listener({ url }));
-}
 
 function getCodeInput() {
   return screen.getByLabelText('Six-character code');

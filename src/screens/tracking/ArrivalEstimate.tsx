@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Notice } from '../../components/Notice';
 import { getSellerFirstName } from '../../features/tracking/orderTextValues';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderPing } from '../../services/api/schema';

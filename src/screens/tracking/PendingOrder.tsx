@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { OfferCountdown } from '../../features/orders/OfferCountdown';
 import { getSellerFirstName } from '../../features/tracking/orderTextValues';
 import { useCancelOrder } from '../../hooks/queries/orderActions';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import type { Order } from '../../services/api/schema';
 import { PanelHeading } from './PanelHeading';
