@@ -38,7 +38,8 @@ export const privacy = {
   },
   sales: {
     title: 'Orders, photos and bills',
-    message: 'For your history and your monthly bill. Only you and the customer see a delivery photo.',
+    message:
+      'For your history and your monthly bill. Only you and the customer see a delivery photo.',
   },
   reviews: {
     title: 'Name, phone and reviews',
