@@ -40,7 +40,7 @@ export const auth: typeof english = {
     },
     confirm: {
       title: 'Confira seu e-mail',
-      message: 'Se houver uma conta com este e-mail, o código já está a caminho.',
+      message: 'Se este e-mail tiver uma conta, o código já está a caminho.',
       code: 'Código de 6 dígitos',
       codeHint: 'Vale por 15 minutos. Veja também o spam.',
       incompleteCode: 'Digite os 6 dígitos que chegaram por e-mail',
