@@ -34,6 +34,8 @@ export interface MapViewProps {
   line?: Coordinates[];
   /** Disables panning and zooming. Markers can still be pressed. */
   isLocked?: boolean;
+  /** The height of the bottom edge that a panel or control covers. */
+  coveredEdgeHeight?: number;
   /** The user started to pan or zoom. May be called several times in one gesture. */
   onUserGesture?: () => void;
   /** The camera stopped, after a gesture or `moveCamera`. */

@@ -1,3 +1,4 @@
+import { RADII } from '../../theme/metrics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,6 +55,7 @@ export function RouteMap({ destination, seller }: RouteMapProps): ReactNode {
     <>
       <MapView
         ref={mapRef}
+        coveredEdgeHeight={RADII.sheet}
         label={t('tracking.map.label')}
         initialRegion={initialRegion}
         markers={markers}

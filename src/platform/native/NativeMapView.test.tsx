@@ -114,3 +114,22 @@ it('reports the centre when the camera stops', () => {
 
   expect(onCameraIdle).toHaveBeenCalledWith({ lat: -30.5, lng: -51.5 });
 });
+
+it("pads a covered edge, so that the provider's logo stays visible", () => {
+  render(buildMap({ coveredEdgeHeight: 30 }));
+
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+
+  expect(screen.getByLabelText('Map').props.mapPadding).toMatchObject({ top: 30, bottom: 30 });
+});
+
+it('keeps the scale of a region on a padded map', () => {
+  const mapRef = createRef();
+  render(buildMap({ ref: mapRef, coveredEdgeHeight: 50 }));
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { height: 200 } } });
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+
+  act(() => mapRef.current.moveCamera({ ...REGION, latDelta: 0.02 }));
+
+  expect(animateToRegion.mock.lastCall[0].latitudeDelta).toBe(0.01);
+});

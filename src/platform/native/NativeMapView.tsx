@@ -27,18 +27,27 @@ export function NativeMapView({
   markers = [],
   line,
   isLocked = false,
+  coveredEdgeHeight = 0,
   onUserGesture,
   onCameraIdle,
 }: MapViewProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const mapRef = useRef<MapView>(null);
+  const [height, setHeight] = useState(Infinity);
   const [isReady, setIsReady] = useState(false);
   const [requestedRegion, setRequestedRegion] = useState<NativeRegion>();
   const durationMs = useReducedMotion() ? 0 : DURATIONS_MS.longest;
   const handleGesture = isLocked ? undefined : onUserGesture;
 
+  // Padding lifts the provider's logo, which must stay visible. Padding the top too keeps the centre.
+  const padding = { top: coveredEdgeHeight, bottom: coveredEdgeHeight, left: 0, right: 0 };
+
   useImperativeHandle(ref, () => ({
-    moveCamera: (region) => setRequestedRegion(convertToNativeRegion(region)),
+    // `region` spans the whole view, but the native map fits a region inside the padding.
+    moveCamera(region) {
+      const latDelta = region.latDelta * (1 - (2 * coveredEdgeHeight) / height);
+      setRequestedRegion(convertToNativeRegion({ ...region, latDelta }));
+    },
   }));
 
   // The native map drops a camera command that arrives before it is ready.
@@ -48,7 +57,7 @@ export function NativeMapView({
 
   // Apple Maps does not report `isGesture`, so a gesture is detected from the touches instead.
   return (
-    <View style={StyleSheet.absoluteFill} onTouchMove={handleGesture}>
+    <View style={StyleSheet.absoluteFill} onTouchMove={handleGesture} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
       <MapView
         // Android reads `userInterfaceStyle` only at mount. A remount would lose the user's panning.
         key={isLocked ? colorScheme : undefined}
@@ -56,6 +65,7 @@ export function NativeMapView({
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
         initialRegion={convertToNativeRegion(initialRegion)}
+        mapPadding={isReady ? padding : undefined}
         userInterfaceStyle={colorScheme}
         scrollEnabled={!isLocked}
         zoomEnabled={!isLocked}

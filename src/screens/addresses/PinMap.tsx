@@ -1,3 +1,4 @@
+import { RADII } from '../../theme/metrics';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -54,6 +55,7 @@ export function PinMap({ position, precision, pinLabel, onMove }: PinMapProps): 
     <>
       <MapView
         ref={mapRef}
+        coveredEdgeHeight={RADII.sheet}
         label={t('addresses.pin.map')}
         initialRegion={initialRegion}
         onUserGesture={handleUserGesture}

@@ -65,6 +65,7 @@ export function SellerMap({ MapView, search, onSellerPress }: SellerMapProps): R
       <MapView
         ref={mapRef}
         isLocked
+        coveredEdgeHeight={COVERED_EDGE_HEIGHT}
         label={t('home.map.label')}
         initialRegion={region}
         markers={[homeMarker, ...sellerMarkers]}
