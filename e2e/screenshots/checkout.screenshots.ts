@@ -8,7 +8,7 @@ import {
 } from '../support/checkout';
 import { getButton, getField } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
-import { createAcceptedOrder, placeOrder } from '../support/orders';
+import { createAcceptedOrder, placeOrder, runOrderAction } from '../support/orders';
 import { expect, test } from '../support/test';
 import { getText, pickSample } from '../support/texts';
 
@@ -102,4 +102,19 @@ test('quick order: other orders in progress', async ({ openApp }) => {
   await getButton(page, 'checkout.secondOrder.confirm').click();
   await expect(getButton(page, 'checkout.openOrderLimit.confirm')).toBeVisible();
   await captureScreen(page, 'quick-order-open-order-limit');
+});
+
+test('quick order: after a declined order of gas and water', async ({ openApp }) => {
+  const buyer = await createBuyer();
+  const seller = await createOnlineSeller();
+  const otherSeller = await createOnlineSeller({ name: 'Marta Silveira', distanceKm: 1.4 });
+  const lines = [seller.gas, seller.water].map((item) => ({ item, qty: 1 }));
+  const order = await placeOrder(buyer, seller, { lines });
+  const page = await openApp(buyer);
+  await getButtonContaining(page, 'home.activeOrder.title', { name: '' }).click();
+  await runOrderAction(seller, order, 'decline');
+
+  await openQuickOrder(page, otherSeller);
+  await expect(getButtonContaining(page, 'checkout.sheet.addWater', { price: '' })).toBeVisible();
+  await captureScreen(page, 'quick-order-only-gas-repeated');
 });
