@@ -51,7 +51,7 @@ export const SellerCard = memo(function SellerCard({
       isHighlighted={isHighlighted}
       onPress={() => navigation.navigate('Store', { sellerId: seller.id })}
     >
-      {isNarrowScreen && <View className="absolute -top-2.5 right-4 flex-row gap-1">{badges}</View>}
+      {isNarrowScreen && <View className="absolute -top-2 right-4 flex-row gap-1">{badges}</View>}
       <View className="min-h-11 flex-row items-center gap-2.5">
         {seller.lowestGasItem ? (
           <GasPrice item={seller.lowestGasItem} badge={priceBadge} isMuted={seller.isBusy} />

@@ -24,7 +24,9 @@ export function ListToolbar({ search }: { search: SellerSearch }): ReactNode {
   }));
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1.5">
+    <View
+      className={`flex-row flex-wrap items-center justify-between gap-x-2 ${isNarrowScreen ? 'pb-1.5 pt-1' : 'pt-1.5'}`}
+    >
       <Text role="heading" variant={isNarrowScreen ? 'bodyStrong' : 'title'}>
         {count > 0 ? t('home.sellerCount', { count }) : t('home.searching')}
       </Text>

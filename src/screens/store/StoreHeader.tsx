@@ -83,7 +83,7 @@ function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
           <SellerName name={seller.name} />
           {isNarrowScreen && chevron}
         </View>
-        <SellerArrivalLine seller={seller} />
+        <SellerArrivalLine seller={seller} isCountHidden={isNarrowScreen} />
       </View>
       {!isNarrowScreen && chevron}
     </Card>
