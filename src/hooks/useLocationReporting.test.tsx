@@ -1,5 +1,4 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../dev/fakes/fakeDevice';
 import {
   buildOrder,
   buildPingResponse,
@@ -10,6 +9,7 @@ import {
 import { buildErrorResponse, mockRoute } from '../../test/fakeApi';
 import { setAppState } from '../../test/fakeAppState';
 import { deliverPosition, isTaskRunning } from '../../test/fakeExpoLocation';
+import { fakeDevice } from '../../test/fakePlatform';
 import { renderScreen } from '../../test/renderScreen';
 import { App } from '../App';
 import { RootNavigator } from '../navigation/RootNavigator';

@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fakeDevice } from '../../dev/fakes/fakeDevice';
-import { fakePlatform } from '../../dev/fakes/fakePlatform';
 import { buildAddress, buildSession, buildUser } from '../../test/factories';
 import { API_URL } from '../../test/fakeApi';
+import { fakeDevice, fakePlatform } from '../../test/fakePlatform';
 import { PERSISTED_QUERY } from '../services/queryClient';
 import { createServices } from '../services/services';
 import { useOrderingPreferencesStore } from './orderingPreferences';

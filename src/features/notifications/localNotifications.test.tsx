@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { fakeNotifications } from '../../../dev/fakes/fakeNotifications';
 import { pressButton } from '../../../test/actions';
 import { buildBill, buildNotification, buildOrder, buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
+import { fakeDevice, fakeNotifications } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 
 function pressNotification(fields) {

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { pressButton } from '../../../test/actions';
 import { buildCatalogItem, buildOrder, buildSellerUser, buildUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setAppState } from '../../../test/fakeAppState';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
+import { fakeDevice } from '../../../test/fakePlatform';
 import { emitServerEvent } from '../../../test/fakeSocket';
 import { renderScreen } from '../../../test/renderScreen';
 

@@ -1,4 +1,3 @@
-import { RADII } from '../../theme/metrics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { Artwork } from '../../components/Artwork';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { MapMarker } from '../../platform/map';
 import { usePlatform } from '../../platform/PlatformContext';
+import { RADII } from '../../theme/metrics';
 import type { Coordinates } from '../../utils/geo';
 import { MapButton } from './MapButton';
 import { useRouteCamera } from './useRouteCamera';

@@ -57,7 +57,11 @@ export function NativeMapView({
 
   // Apple Maps does not report `isGesture`, so a gesture is detected from the touches instead.
   return (
-    <View style={StyleSheet.absoluteFill} onTouchMove={handleGesture} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onTouchMove={handleGesture}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
       <MapView
         // Android reads `userInterfaceStyle` only at mount. A remount would lose the user's panning.
         key={isLocked ? colorScheme : undefined}

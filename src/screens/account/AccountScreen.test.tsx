@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { fakePlatform } from '../../../dev/fakes/fakePlatform';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser, buildUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
+import { fakeDevice, fakePlatform } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { readUnsentProof } from '../../services/unsentProof';
 

@@ -1,4 +1,3 @@
-import { RADII } from '../../theme/metrics';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import type { MapHandle } from '../../platform/map';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { GeocodingPrecision } from '../../services/api/schema';
+import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getRegionAround, type Coordinates } from '../../utils/geo';
 import { CenterPin } from './CenterPin';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildAddress, buildGeocodingResult } from '../../../test/factories';
 import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { fakeDevice } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { createDraft } from './addressDraft';
 

@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { fakePlatform } from '../../../dev/fakes/fakePlatform';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { fakeDevice, fakePlatform } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 
 async function submitCredentials({ email = 'ana@example.com', password = 'a password' } = {}) {

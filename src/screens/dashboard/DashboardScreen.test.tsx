@@ -1,9 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { pressButton } from '../../../test/actions';
 import { buildCatalogItem, buildSellerProfile, buildSellerUser } from '../../../test/factories';
 import { API_URL, buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
+import { fakeDevice } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 
 const GRANTED = { location: 'granted', notifications: 'granted' };

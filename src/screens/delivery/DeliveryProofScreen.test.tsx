@@ -1,11 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { fakeFiles, setStoredFile } from '../../../dev/fakes/fakeFiles';
 import { pressButton } from '../../../test/actions';
 import { buildSellerUser, buildSession } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
+import { fakeDevice, fakeFiles, setStoredFile } from '../../../test/fakePlatform';
 import { buildDeliveredOrder, buildOnTheWayOrder } from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { readUnsentProof, saveUnsentProof } from '../../services/unsentProof';

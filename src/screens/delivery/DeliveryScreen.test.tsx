@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { pressButton } from '../../../test/actions';
 import { buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
+import { fakeDevice } from '../../../test/fakePlatform';
 import { emitServerEvent } from '../../../test/fakeSocket';
 import { buildCancelledOrder, buildOnTheWayOrder } from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/renderScreen';

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
-import { fakeFiles } from '../../../dev/fakes/fakeFiles';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { fakeDevice, fakeFiles } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 
 jest.mock('../../features/photos/compressPhoto', () => ({ compressPhoto: async (photo) => photo }));

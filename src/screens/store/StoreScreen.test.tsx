@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { fakeDevice } from '../../../dev/fakes/fakeDevice';
 import { pressButton } from '../../../test/actions';
 import { mockSeller } from '../../../test/checkout';
 import { buildCatalogItem, buildSellerDetail } from '../../../test/factories';
 import { API_URL } from '../../../test/fakeApi';
+import { fakeDevice } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { setCart, useCartStore } from '../../stores/cart';
 
