@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { matchQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { readData } from '../../services/api/client';
 import { isTransientFailure, TRANSIENT_CODES } from '../../services/api/errors';
 import type { Order, PlaceOrderInput } from '../../services/api/schema';
@@ -40,8 +40,11 @@ export function usePlaceOrder(
         void services.queryClient.invalidateQueries({ queryKey: orderKeys.open });
       } else {
         // A refusal means that the cached seller, catalog, addresses or orders are outdated. It is
-        // reported after the refetch, so that its dialog can say what changed.
-        await services.queryClient.invalidateQueries();
+        // reported after the refetch, so that its dialog can say what changed. The history's many
+        // pages are left out, since they would delay it.
+        await services.queryClient.invalidateQueries({
+          predicate: (query) => !matchQuery({ queryKey: orderKeys.history }, query),
+        });
       }
     },
     meta: {
