@@ -5,10 +5,6 @@ export function setDeviceState(page: Page, state: object) {
   return page.evaluate((fields) => globalThis.fakeDevice.setState(fields), state);
 }
 
-export function getDeviceState(page: Page) {
-  return page.evaluate(() => globalThis.fakeDevice.getState());
-}
-
 /** Drags the map with this accessible name by the given offset. */
 export async function dragMap(page: Page, name: string, { x, y }) {
   const box = await page.getByRole('group', { name }).boundingBox();

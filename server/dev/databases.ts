@@ -4,7 +4,7 @@ import pg from 'pg';
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/botija';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

@@ -10,10 +10,7 @@ import { createLogger } from './logger.js';
 import { acceptConnections } from './realtime/connections.js';
 import { createRealtime, createSocketServer } from './realtime/socketServer.js';
 
-export interface ServerOptions extends Pick<
-  Dependencies,
-  'config' | 'clock' | 'mailer' | 'faceDetector'
-> {
+interface ServerOptions extends Pick<Dependencies, 'config' | 'clock' | 'mailer' | 'faceDetector'> {
   middleware?: RequestHandler[];
 }
 

@@ -1,6 +1,6 @@
 import type { CatalogItem, NearbySeller } from '../../services/api/schema';
 
-export type SellerBadge = 'closest' | 'bestPrice';
+type SellerBadge = 'closest' | 'bestPrice';
 
 export type OrderableSeller = NearbySeller & { lowestGasItem: CatalogItem };
 

@@ -6,7 +6,7 @@ export const MAX_CATALOG_ITEM_COUNT = 100;
 const MAX_PRICE_CENTS = 1_000_000;
 const MAX_STOCK = 9999;
 
-export const categorySchema = z.enum(categoryEnum.enumValues).meta({ id: 'Category' });
+const categorySchema = z.enum(categoryEnum.enumValues).meta({ id: 'Category' });
 export const sizeLabelSchema = createTextSchema(20);
 
 export const catalogItemSchema = z
