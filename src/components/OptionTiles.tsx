@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
+import { useShouldStackRow } from '../theme/screenSize';
 import { Artwork, type ArtworkName } from './Artwork';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function OptionTiles<Value extends string>({
   value,
   onChange,
 }: OptionTilesProps<Value>): ReactNode {
-  const isNarrowScreen = useIsNarrowScreen();
+  const isStacked = useShouldStackRow();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-2">
       {options.map((option) => {
@@ -30,7 +30,7 @@ export function OptionTiles<Value extends string>({
           ? 'border-primary bg-primaryContainer'
           : 'border-border bg-surface';
         const layoutClasses =
-          'icon' in option && !isNarrowScreen ? 'flex-row flex-wrap content-center' : 'basis-0';
+          'icon' in option && !isStacked ? 'flex-row flex-wrap content-center' : 'basis-0';
         return (
           <Touchable
             key={option.value}

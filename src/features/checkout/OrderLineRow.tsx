@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ProductTile } from '../../components/ProductTile';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
+import { useShouldStackRow } from '../../theme/screenSize';
 import { LineChanges } from './LineChanges';
 import { formatItemName, getMaxQty, type CheckedLine } from './orderLines';
 import type { Checkout } from './useCheckout';
@@ -26,7 +26,7 @@ interface OrderLineRowProps extends QtyControlProps {
 export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowProps): ReactNode {
   const { line } = control;
   const isAvailable = line.qty > 0;
-  const isNameAbove = useIsNarrowScreen();
+  const isNameAbove = useShouldStackRow();
   const name = (
     <Text variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
       {formatItemName(line.item)}

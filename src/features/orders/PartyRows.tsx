@@ -5,9 +5,9 @@ import { Avatar } from '../../components/Avatar';
 import { RatingLine } from '../../components/RatingLine';
 import { SellerName } from '../../components/SellerName';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { isOrderActive } from '../../services/api/orderStatus';
 import type { Order } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { joinDetails } from '../../utils/text';
 import { ContactButtons } from './ContactButtons';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { getFailureText } from '../../services/feedback';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { ScreenScroll } from './ScreenScroll';
 
 interface QueryState<Data> {

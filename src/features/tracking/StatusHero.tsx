@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Illustration, type IllustrationProps } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 
 const SHORT_SCREEN_SCALE = 0.72;
 

@@ -10,9 +10,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { QueryPlaceholder } from '../../features/screen/QueryContent';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { GeocodingResult } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { formatLocalityLine } from '../../utils/address';
 import { getStateName } from './states';
 

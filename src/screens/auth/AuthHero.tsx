@@ -5,7 +5,7 @@ import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 
 const LAYOUTS = {
   tall: {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../features/screen/OfflineBanner';
 import { SupportLink } from '../../features/support/SupportLink';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { AuthHero, type AuthHeroProps } from './AuthHero';
 
 // Keeps the submit button above the keyboard while the last field is focused.

@@ -8,9 +8,9 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { QueryPlaceholder } from '../../features/screen/QueryContent';
 import { usePixCode } from '../../hooks/queries/bills';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { MonthlyBill } from '../../services/api/schema';
 import { showToast } from '../../services/feedback';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { useTheme } from '../../theme/ThemeProvider';
 
 export function PixPayment({ bill }: { bill: MonthlyBill }): ReactNode {

@@ -13,8 +13,8 @@ import { PaymentFields } from '../../features/checkout/PaymentFields';
 import { useCheckout, type Checkout } from '../../features/checkout/useCheckout';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { clearCart, setCart, useCartStore, type Cart } from '../../stores/cart';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { CartLinesCard } from './CartLinesCard';
 import { ClearCartButton } from './ClearCartButton';
 

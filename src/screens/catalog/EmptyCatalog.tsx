@@ -6,8 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ProductTile } from '../../components/ProductTile';
 import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Category } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { CATEGORIES, DEFAULT_SIZES } from './presets';
 
 export function EmptyCatalog({ onAdd }: { onAdd: (category: Category) => void }): ReactNode {

@@ -6,8 +6,8 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { FormField } from '../../components/FormField';
 import { OptionTiles } from '../../components/OptionTiles';
 import { ProductTile } from '../../components/ProductTile';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Category } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { DEFAULT_SIZES, PRESET_SIZES } from './presets';
 import type { ItemForm } from './useItemForm';
 

@@ -8,9 +8,9 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { useDaySummary } from '../../hooks/queries/sales';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { SellerProfile } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { RetryCard } from './RetryCard';
 
 export function DaySummaryCard({ profile }: { profile: SellerProfile }): ReactNode {

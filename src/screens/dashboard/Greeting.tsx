@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormatters } from '../../i18n/formatters';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { getFirstName } from '../../utils/names';
 
 const REFRESH_INTERVAL_MS = 60_000;

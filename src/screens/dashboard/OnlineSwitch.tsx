@@ -6,8 +6,8 @@ import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { DURATIONS_MS } from '../../theme/metrics';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const THUMB_TRAVEL = 28;

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import type { RadioListProps } from '../../components/RadioList';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { SORT_ORDERS } from './sortSellers';
 import type { SellerSearch } from './useSellerSearch';
 

@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '../../features/screen/QueryContent';
 import { SearchAgainButtons } from '../../features/sellerList/SearchAgainButtons';
 import { isSellerOrderable } from '../../features/sellerList/sellerBadges';
 import { SellerCardsSkeleton } from '../../features/sellerList/SellerCardsSkeleton';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { ListToolbar } from './ListToolbar';
 import type { SellerSearch } from './useSellerSearch';
 

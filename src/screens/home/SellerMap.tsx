@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { MapHandle, MapMarker, MapViewProps } from '../../platform/map';
 import type { NearbySeller } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { COVERED_EDGE_HEIGHT, getMapRegion } from './mapRegion';
 import type { SellerSearch } from './useSellerSearch';
 

@@ -11,8 +11,8 @@ import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { SupportLink } from '../../features/support/SupportLink';
 import { useSellerProfile } from '../../hooks/queries/sellerProfile';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { SellerProfile, VerificationStatus } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { NextStepButton } from './NextStepButton';
 import { VerificationChecklist } from './VerificationChecklist';
 

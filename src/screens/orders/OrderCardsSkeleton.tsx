@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 
 export function OrderCardsSkeleton(): ReactNode {
   const cardCount = useIsShortScreen() ? 2 : 3;

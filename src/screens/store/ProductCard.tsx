@@ -8,9 +8,9 @@ import { Icon } from '../../components/Icon';
 import { ProductTile } from '../../components/ProductTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { CatalogItem } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 
 const LOW_STOCK = 3;
 

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/screenSize';
 
 /** Lays its children out in two columns. A last child without a neighbour fills its row. */
 export function ProductGrid({ children }: { children: ReactNode }): ReactNode {

@@ -14,7 +14,7 @@ import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
 import { useShareSeller } from '../../hooks/useShareSeller';
 import type { SellerDetail } from '../../services/api/schema';
-import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
+import { useShouldStackRow } from '../../theme/screenSize';
 
 interface StoreHeaderProps {
   seller: SellerDetail | undefined;
@@ -64,7 +64,7 @@ function ShareButton({ seller: { name, referralCode } }: { seller: SellerDetail 
 function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isStacked = useShouldStackRow();
   const chevron = (
     <View role="img" aria-label={t('store.reviews')}>
       <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -77,15 +77,15 @@ function SellerSummary({ seller }: { seller: SellerDetail }): ReactNode {
       className="flex-row items-center gap-2.5 px-3 py-3.5"
       onPress={() => navigation.navigate('SellerReviews', { sellerId: seller.id })}
     >
-      <Avatar name={seller.name} isLarge={!isNarrowScreen} />
+      <Avatar name={seller.name} isLarge={!isStacked} />
       <View className="flex-1">
         <View className="flex-row items-center justify-between gap-2">
           <SellerName name={seller.name} />
-          {isNarrowScreen && chevron}
+          {isStacked && chevron}
         </View>
-        <SellerArrivalLine seller={seller} isCountHidden={isNarrowScreen} />
+        <SellerArrivalLine seller={seller} isCountHidden={isStacked} />
       </View>
-      {!isNarrowScreen && chevron}
+      {!isStacked && chevron}
     </Card>
   );
 }
