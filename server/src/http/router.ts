@@ -1,4 +1,5 @@
 import { Router, type RequestHandler } from 'express';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { readJsonBody, readMultipartBody } from './requestBody.js';
 import type { Route } from './route.js';
@@ -19,18 +20,19 @@ function countParameters(route: Route): number {
 
 function createRequestHandler(dependencies: Dependencies, route: Route): RequestHandler {
   const readBody = route.isMultipart ? readMultipartBody : readJsonBody;
+  const responseSchema = route.response && z.compile(route.response);
 
   return async (request, response) => {
     const result = await route.handleRequest(dependencies, request, () =>
       readBody(request, response),
     );
     response.set({ 'Cache-Control': 'no-store', ...route.responseHeaders });
-    if (!route.response) {
+    if (!responseSchema) {
       response.status(204).end();
     } else if (route.responseContentType) {
       response.type(route.responseContentType).send(result);
     } else {
-      response.json(route.response.parse(result));
+      response.json(responseSchema.parse(result));
     }
   };
 }

@@ -33,7 +33,12 @@ export const catalogItems = pgTable(
     version: integer().notNull().default(1),
   },
   (table) => [
-    index('catalog_items_seller').on(table.sellerId, table.priceCents),
+    index('catalog_items_seller').on(
+      table.sellerId,
+      table.category,
+      table.priceCents,
+      table.sequence,
+    ),
     check('catalog_items_stock_not_negative', sql`${table.stock} >= 0`),
   ],
 );

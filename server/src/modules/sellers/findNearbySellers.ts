@@ -1,4 +1,5 @@
 import type { Page } from '../../db/pagination.js';
+import { getOnlyRow } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { EARTH_RADIUS_KM } from '../../utils/geo.js';
 import { normalizeSizeLabel } from '../catalog/normalizeSizeLabel.js';
@@ -6,39 +7,44 @@ import { PRESENCE_TIMEOUT_MINUTES } from './presence.js';
 import { presentDistance, roundCoordinate } from './publicPosition.js';
 import type { NearbyQuery, NearbySeller } from './schemas.js';
 
+// The statement's parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
+
+const HAVERSINE_KM_SQL = `
+  2 * ${EARTH_RADIUS_KM} * asin(sqrt(least(1,
+    sin(radians(last_lat - $1) / 2) ^ 2 +
+    cos(radians($1)) * cos(radians(last_lat)) * sin(radians(last_lng - $2) / 2) ^ 2
+  )))`;
+
+// The subquery around $5 hides its value from the planner, which would otherwise plan every call.
+const LOWEST_GAS_ITEM_SQL = `
+  select id, seller_id as "sellerId", category, name, size_label as "sizeLabel",
+    is_refill as "isRefill", price_cents as "priceCents", stock, active, version
+  from catalog_items
+  where seller_id = users.id and category = 'gas' and active and stock > 0
+    and size_label = coalesce((select $5::text), size_label)
+  order by price_cents, sequence
+  limit 1`;
+
 /**
  * `candidatesSql` selects rows of seller_profiles that include the 50 nearest online sellers.
- * Parameters: $1 lat, $2 lng, $3 radiusKm, $4 the current time, $5 sizeLabel or null.
+ * The result is one JSON array, which Node parses faster than 50 rows.
  */
 export function buildNearbySql(candidatesSql: string): string {
   return `
-  with candidates as (
-    select user_id, vehicle, rating_avg, rating_count, last_lat, last_lng,
-      2 * ${EARTH_RADIUS_KM} * asin(sqrt(least(1,
-        sin(radians(last_lat - $1) / 2) ^ 2 +
-        cos(radians($1)) * cos(radians(last_lat)) * sin(radians(last_lng - $2) / 2) ^ 2
-      ))) as distance_km
-    from (${candidatesSql}) profiles
-  ), nearest as (
-    select * from candidates where distance_km <= $3 order by distance_km limit 50
-  )
-  select users.id, users.name, vehicle, rating_avg as "ratingAvg", rating_count as "ratingCount",
-    last_lat as lat, last_lng as lng, distance_km as "distanceKm",
-    exists (
-      select from orders where seller_id = users.id and status in ('accepted', 'on_the_way')
-    ) as "isBusy",
-    (
-      select row_to_json(item) from (
-        select id, seller_id as "sellerId", category, name, size_label as "sizeLabel",
-          is_refill as "isRefill", price_cents as "priceCents", stock, active, version
-        from catalog_items
-        where seller_id = users.id and category = 'gas' and active and stock > 0
-          and ($5::text is null or size_label = $5)
-        order by price_cents, sequence
-        limit 1
-      ) item
-    ) as "lowestGasItem"
-  from nearest join users on users.id = nearest.user_id`;
+    with candidates as (
+      select *, ${HAVERSINE_KM_SQL} as distance_km from (${candidatesSql}) profiles
+    ), nearest as (
+      select * from candidates where distance_km <= $3 order by distance_km limit 50
+    ), seller as (
+      select users.id, users.name, vehicle, rating_avg as "ratingAvg", rating_count as "ratingCount",
+        last_lat as lat, last_lng as lng, distance_km as "distanceKm",
+        exists (
+          select from orders where seller_id = users.id and status in ('accepted', 'on_the_way')
+        ) as "isBusy",
+        (select row_to_json(item) from (${LOWEST_GAS_ITEM_SQL}) item) as "lowestGasItem"
+      from nearest join users on users.id = nearest.user_id
+    )
+    select coalesce(json_agg(seller), '[]') as sellers from seller`;
 }
 
 // This reads the GiST index in Mercator order, which can swap two sellers whose haversine distances
@@ -67,14 +73,14 @@ export async function findNearbySellers(
   statement = NEARBY_STATEMENT,
 ): Promise<Page<NearbySeller>> {
   const sizeFilter = sizeLabel ? normalizeSizeLabel(sizeLabel, 'gas') : null;
-  const { rows } = await pool.query<NearbyRow>({
+  const { rows } = await pool.query<{ sellers: NearbyRow[] }>({
     ...statement,
     values: [lat, lng, radiusKm, clock.getNow(), sizeFilter],
   });
-  return { items: rows.map(presentNearbySeller).sort(compareSellers) };
+  return { items: getOnlyRow(rows).sellers.map(presentNearbySeller).sort(compareSellers) };
 }
 
-// Spreading 50 pg rows instead of listing their fields adds about a fifth to a request's CPU time.
+// Listing the fields takes less CPU time than spreading `row`.
 function presentNearbySeller(row: NearbyRow): NearbySeller {
   const { distanceKm, etaMinutes } = presentDistance(row.distanceKm);
   return {
