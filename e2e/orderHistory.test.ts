@@ -5,8 +5,12 @@ import { failRequests } from './support/network';
 import { createDeliveredOrder } from './support/orders';
 import { expect, test } from './support/test';
 
+// The stored notifications also hold the order's id, as `refId`.
 function waitUntilStored(page: Page, orderId: string) {
-  return page.waitForFunction((id) => Object.values(localStorage).join().includes(id), orderId);
+  return page.waitForFunction(
+    (text) => Object.values(localStorage).join().includes(text),
+    `"id":"${orderId}"`,
+  );
 }
 
 /** An offline browser could not load the page itself, so only the API is made unreachable. */
