@@ -30,11 +30,7 @@ export function EndedDelivery({ order }: { order: Order }): ReactNode {
     <Screen>
       <ScreenScroll
         footer={
-          <Button
-            label={t('delivery.backToToday')}
-            size="large"
-            onPress={() => openTab('Today')}
-          />
+          <Button label={t('delivery.backToToday')} size="large" onPress={() => openTab('Today')} />
         }
       >
         <StatusHero
