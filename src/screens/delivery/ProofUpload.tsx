@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { LocalPhoto } from '../../features/photos/LocalPhoto';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useIsSendingProof, useSendProof } from '../../hooks/queries/unsentProof';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import type { UnsentProof } from '../../services/unsentProof';
 
