@@ -29,7 +29,7 @@ export function OrderBar({ title, subtitle, actionLabel, onPress }: OrderBarProp
         <Text aria-live="polite" variant="bodyStrong" color="onPrimary" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="onPrimary" numberOfLines={1}>
+        <Text variant="caption" color="onPrimary" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

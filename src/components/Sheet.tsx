@@ -65,7 +65,7 @@ export function Sheet({
   }
 
   function scrollToEnd(): void {
-    scrollRef.current?.scrollToEnd();
+    scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   // The library shortens a tall sheet for the keyboard, but does not scroll to the focused field.

@@ -34,8 +34,8 @@ export function DeleteItemButton({
       {isConfirming && isFocused && (
         <ConfirmDialog
           isDestructive
-          title={t('catalog.deletion.title', { name: `${item.name} ${item.sizeLabel}` })}
-          message={t('catalog.deletion.message')}
+          title={t('catalog.deletion.title')}
+          message={t('catalog.deletion.message', { name: `${item.name} ${item.sizeLabel}` })}
           confirmLabel={t('common.delete')}
           isLoading={isDeleting}
           onConfirm={onConfirm}

@@ -31,7 +31,7 @@ async function renderToggle({ profile = {}, permissions = GRANTED } = {}) {
 
 describe('the online toggle', () => {
   it.each([
-    ['See the review', { profile: { verification: 'pending_review' } }],
+    ['Check status', { profile: { verification: 'pending_review' } }],
     ['Pay the bill', { profile: { billingBlocked: true } }],
     ['Allow location', { permissions: { location: 'denied' } }],
     ['Open settings', { permissions: { location: 'blocked' } }],

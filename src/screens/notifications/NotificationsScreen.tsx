@@ -30,7 +30,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   return (
     <Screen title={t('notifications.title')} action={<MarkAllReadButton />}>
       <NotificationPermissionNotice className="mx-4 mb-2 mt-1" />
-      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={5} />}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={3} />}>
         {(notifications) =>
           notifications.length > 0 ? (
             <ScreenList

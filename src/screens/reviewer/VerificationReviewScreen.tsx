@@ -41,7 +41,7 @@ export function VerificationReviewScreen({
         {(submission) => (
           <ScreenScroll footer={footer} onRefresh={query.refetch}>
             {!pendingSubmission && <DecisionNotice rejectReason={submission.rejectReason} />}
-            <ResubmissionNotice submittedAt={submission.submittedAt} />
+            {pendingSubmission && <ResubmissionNotice submittedAt={submission.submittedAt} />}
             <SubmissionDetails submission={submission} />
           </ScreenScroll>
         )}

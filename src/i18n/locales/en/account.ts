@@ -55,7 +55,7 @@ export const account = {
     title: 'Passkeys',
     empty: 'No passkeys yet',
     explanation:
-      'A passkey signs you in with your fingerprint, face or screen lock. They never leave your phone.',
+      'A passkey signs you in with your fingerprint, face or screen lock. Your fingerprint and face never leave your phone.',
     onlyMethod:
       'This passkey is your only way to sign in. To remove it, first add a password or another passkey.',
     add: 'Add a passkey',

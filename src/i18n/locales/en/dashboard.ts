@@ -26,7 +26,7 @@ export const dashboard = {
     pending_review: {
       title: 'Your registration is under review',
       message: 'You can go online as soon as we approve it.',
-      action: 'See the review',
+      action: 'Check status',
     },
     rejected: {
       title: 'Your registration needs a fix',

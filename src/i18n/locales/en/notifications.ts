@@ -16,6 +16,6 @@ export const notifications = {
   empty: {
     title: 'Nothing new yet',
     message: 'News about your orders and your account will appear here.',
-    action: 'Back to the start',
+    action: 'Go back',
   },
 };

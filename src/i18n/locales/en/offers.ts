@@ -23,7 +23,7 @@ export const offers = {
   },
   updateStock: {
     title: 'Update stock',
-    message: 'Your catalog has too few for this order. Correct it to accept.',
+    message: 'Not enough stock for this order. Update it to accept.',
     field: 'How many do you have?',
     action: 'Save and accept',
   },

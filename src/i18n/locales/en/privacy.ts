@@ -5,7 +5,7 @@ export const privacy = {
   buyerContact: {
     title: 'Name and phone',
     message:
-      'So the driver can reach you. They see them only from accepting your order until it ends.',
+      'So the driver can reach you. Shared only after they accept your order, until it ends.',
   },
   addresses: {
     title: 'Addresses',
