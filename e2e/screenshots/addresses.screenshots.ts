@@ -48,7 +48,9 @@ test('addresses: list, options, editing, deletion and offline', async ({ openApp
 
 test('addresses: error, loading and limit', async ({ openApp }) => {
   const buyer = await createBuyerWithoutAddress();
-  for (let count = 0; count < 20; count += 1) await createAddress(buyer);
+  for (let index = 0; index < 20; index += 1) {
+    await createAddress(buyer, { number: String(100 + index) });
+  }
   let restoreRequests;
   const page = await openApp(buyer, {
     beforeLoad: async (page) => (restoreRequests = await failRequests(page, /addresses/)),

@@ -1,12 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { THEMES } from '../../src/theme/themes';
 
 const HIDE_METRO_BADGE = '.__expo_fast_refresh { display: none !important; }';
 
 /** Saves the page in both themes under screenshots/, and checks each with axe-core. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     await waitForStableLayout(page);
     await page.screenshot({
       path: `screenshots/${test.info().project.name}/${name}-${colorScheme}.png`,
@@ -14,6 +15,19 @@ export async function captureScreen(page: Page, name: string) {
     });
     expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+  expect.soft(await page.innerText('body'), `${name}: unfilled placeholder`).not.toContain('{{');
+}
+
+// The page can miss a change of the emulated scheme, so it is toggled until the theme follows.
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const { background } = THEMES[colorScheme].colors;
+  const themeRoot = page.locator(`[style*="--background: ${background}"]`);
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await waitForStableLayout(page);
+    await page.emulateMedia({ colorScheme });
+    await expect(themeRoot).toBeAttached({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 /** Waits until every image has loaded and no element has moved between two polls. */
