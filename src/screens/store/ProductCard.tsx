@@ -45,7 +45,7 @@ export function ProductCard(props: ProductCardProps): ReactNode {
         <Text variant="caption" color="textMuted">
           {formatProductSize(item)}
         </Text>
-        <View className="mt-auto flex-row flex-wrap items-end justify-end gap-1 pt-1">
+        <View className="mt-auto flex-row flex-wrap items-end justify-end pt-1">
           <View className="grow items-start gap-0.5 pb-1">
             <Text variant="button" color={color}>
               {formatMoney(item.priceCents)}
