@@ -21,8 +21,9 @@ export function waitUntilListening(server) {
   return waitForBackend(server, "query like 'LISTEN%' and state = 'idle'");
 }
 
+/** Waits for a row lock only: every NOTIFY also waits briefly for a lock of the whole cluster. */
 export function waitUntilBlocked(server) {
-  return waitForBackend(server, "wait_event_type = 'Lock'");
+  return waitForBackend(server, "wait_event in ('transactionid', 'tuple')");
 }
 
 /** Resolves when the backends of the process have exited. */
