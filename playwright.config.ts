@@ -16,6 +16,8 @@ const SCREENSHOT_PASSES = {
   'en-360': { locale: 'en', viewport: { width: 360, height: 640 } },
   'pt-360': { locale: 'pt-BR', viewport: { width: 360, height: 640 } },
   'pt-390': { locale: 'pt-BR', viewport: { width: 390, height: 844 } },
+  // A browser reports a font scale of 1. Below 360 dp the app selects the layouts of enlarged text.
+  'pt-large-text': { locale: 'pt-BR', viewport: { width: 359, height: 780 } },
 };
 
 export default defineConfig({

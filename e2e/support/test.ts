@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type Browser, type Page } from '@playwright/test';
+import { enlargeText } from './largeText';
 import { getServerUrl, runServerCommand, startServer } from './server';
 
 // Messages of the browser or of a library, which the app's code cannot prevent.
@@ -35,6 +36,7 @@ async function createPhonePage(browser: Browser, appUrl: string, deviceState: ob
     page.viewportSize().height > 700 ? { top: 44, bottom: 20 } : { top: 24, bottom: 0 };
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (baseTest.info().project.name === 'pt-large-text') await enlargeText(page);
   return page;
 }
 
