@@ -17,6 +17,7 @@ export function createBrowserPlatform(): PlatformServices {
 
   return {
     ...fakePlatform,
+    MapView: fakeDevice.getState().hasMap ? fakePlatform.MapView : null,
     apiUrl: localStorage.getItem('apiUrl') ?? `http://${location.hostname}:3000`,
     async shareText(text) {
       await fakePlatform.shareText(text);

@@ -28,20 +28,27 @@ interface ViewportProps {
 
 /** The four tiles nearest to `center`, which cover any phone-sized view. */
 export function FakeMapTiles({ center }: Pick<ViewportProps, 'center'>): ReactNode {
-  const { colorScheme } = useTheme();
   const getTileOffsets = (coordinate: number): number[] =>
     [-0.5, 0.5].map((shift) => (Math.floor(coordinate / TILE_SIZE) + shift) * TILE_SIZE);
 
   return getTileOffsets(center.x).flatMap((left) =>
     getTileOffsets(center.y).map((top) => (
-      <Image
-        key={`${left},${top}`}
-        accessibilityLabel=""
-        source={TILE_SOURCES[colorScheme]}
-        style={[styles.layer, { left, top, width: TILE_SIZE, height: TILE_SIZE }]}
-      />
+      <FakeMapTile key={`${left},${top}`} left={left} top={top} />
     )),
   );
+}
+
+/** Both themes' images stay mounted, because a browser cannot load one while it is offline. */
+function FakeMapTile({ left, top }: { left: number; top: number }): ReactNode {
+  const { colorScheme } = useTheme();
+  return Object.entries(TILE_SOURCES).map(([scheme, source]) => (
+    <Image
+      key={scheme}
+      accessibilityLabel=""
+      source={source}
+      style={[styles.layer, styles.tile, { left, top, opacity: scheme === colorScheme ? 1 : 0 }]}
+    />
+  ));
 }
 
 export function FakeMapLine({
@@ -111,5 +118,6 @@ export function FakeMapMarker({ marker, point }: { marker: MapMarker; point: Poi
 // Without pointer events, dragging pans the map instead of starting the browser's image drag.
 const styles = StyleSheet.create({
   layer: { position: 'absolute', pointerEvents: 'none' },
+  tile: { width: TILE_SIZE, height: TILE_SIZE },
   image: { pointerEvents: 'none' },
 });

@@ -7,6 +7,8 @@ import type {
 } from '../../src/platform/types';
 
 interface FakeDeviceState {
+  /** False is an Android build without a Google Maps key. It is read at startup. */
+  hasMap: boolean;
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   /** The answer to the next permission prompt. */
   promptAnswer: PermissionStatus;
@@ -27,6 +29,7 @@ interface FakeDeviceState {
 
 /** The state behind every fake. Tests and the browser's console read and set it. */
 export const fakeDevice = createStore<FakeDeviceState>(() => ({
+  hasMap: true,
   permissions: {},
   promptAnswer: 'granted',
   position: { lat: -30.0298, lng: -51.2168, heading: 120 },
