@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship untranspiled modules.
 const TRANSPILED_PACKAGES = [
   'react-native',
@@ -11,8 +13,13 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
 ];
 
+process.env.TZ = 'America/Sao_Paulo';
+
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a file's first test also transpiles the modules that load lazily.
+  testTimeout: 300_000,
+  // A container can report more cores than it may use.
+  maxWorkers: Math.min(3, availableParallelism()),
   workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
@@ -20,6 +27,8 @@ module.exports = {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Time passes only when a test waits, so no result depends on the date or the machine's speed.
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-09T12:00:00-03:00') },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.js',

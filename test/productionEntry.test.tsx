@@ -26,9 +26,6 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore'));
 jest.mock('react-native-maps', () => jest.requireActual('./fakeMaps'));
 
-// With real timers, the query cache's garbage collection would keep Jest's process alive.
-jest.useFakeTimers();
-
 // The stylesheet that Metro compiles for a phone.
 const nativeCss = execSync('npx tailwindcss --input src/theme/global.css', {
   env: { ...process.env, NATIVEWIND_OS: Platform.OS },

@@ -62,9 +62,7 @@ export async function renderScreen(
   const initialState = TAB_NAMES.includes(name) ? { routes: [{ name: 'Tabs', state }] } : state;
 
   services = startServices({ ...fakePlatform, apiUrl: API_URL, ...platform });
-  // A garbage collection timer would keep Jest's process alive.
-  services.queryClient.setQueryDefaults([], { retry: false, gcTime: Infinity });
-  services.queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+  services.queryClient.setQueryDefaults([], { retry: false });
 
   render(
     <App services={services}>

@@ -6,16 +6,12 @@ import { watchConnectivity } from './connectivity';
 let stopWatching;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   setNetworkConnected(false);
   stopWatching = watchConnectivity();
   await jest.advanceTimersByTimeAsync(0);
 });
 
-afterEach(() => {
-  stopWatching();
-  jest.useRealTimers();
-});
+afterEach(() => stopWatching());
 
 it('starts offline on a phone without a connection', () => {
   expect(onlineManager.isOnline()).toBe(false);

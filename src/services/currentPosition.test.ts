@@ -1,7 +1,5 @@
 import { findCurrentPosition } from './currentPosition';
 
-jest.useFakeTimers();
-
 it('resolves to null after 10 s without a fix', async () => {
   const position = findCurrentPosition({ getCurrentPosition: () => new Promise(() => undefined) });
 

@@ -21,6 +21,11 @@ jest.mock('expo-crypto', () => {
 
 const startFlow = jest.fn(async () => ({ url: 'https://api.test/auth/passkey/flows/1' }));
 
+async function completeFlow() {
+  const [result] = await Promise.all([runPasskeyFlow(startFlow), jest.runAllTimersAsync()]);
+  return result;
+}
+
 function buildRedirectUrl(params) {
   const [{ state }] = startFlow.mock.lastCall;
   return `botija://passkey?${new URLSearchParams({ state, ...params })}`;
@@ -48,7 +53,7 @@ function mockDismissalBeforeRedirect(params) {
 it("requests the app's own redirect URI", async () => {
   mockRedirect({ code: 'code-1' });
 
-  await runPasskeyFlow(startFlow);
+  await completeFlow();
 
   expect(startFlow.mock.lastCall[0].redirectUri).toBe('botija://passkey');
 });
@@ -56,7 +61,7 @@ it("requests the app's own redirect URI", async () => {
 it('returns the verifier of the challenge that started the flow', async () => {
   mockRedirect({ code: 'code-1' });
 
-  const { codeVerifier } = await runPasskeyFlow(startFlow);
+  const { codeVerifier } = await completeFlow();
 
   const expectedChallenge = createHash('sha256').update(codeVerifier).digest('base64url');
   expect(startFlow.mock.lastCall[0].codeChallenge).toBe(expectedChallenge);
@@ -65,7 +70,7 @@ it('returns the verifier of the challenge that started the flow', async () => {
 it('returns the code of a redirect that arrives after `dismiss`', async () => {
   mockDismissalBeforeRedirect({ code: 'code-1' });
 
-  expect(await runPasskeyFlow(startFlow)).toMatchObject({ code: 'code-1' });
+  expect(await completeFlow()).toMatchObject({ code: 'code-1' });
 });
 
 it.each([
@@ -74,19 +79,19 @@ it.each([
 ])('rejects a redirect from %s with another state', async (_source, mockResult) => {
   mockResult({ code: 'code-1', state: 'another-state' });
 
-  await expect(runPasskeyFlow(startFlow)).rejects.toMatchObject({ code: 'INVALID_PASSKEY' });
+  await expect(completeFlow()).rejects.toMatchObject({ code: 'INVALID_PASSKEY' });
 });
 
 it('returns null when the user presses Cancel on the page', async () => {
   mockRedirect({ error: 'access_denied' });
 
-  expect(await runPasskeyFlow(startFlow)).toBeNull();
+  expect(await completeFlow()).toBeNull();
 });
 
 it('returns null when the user closes the browser', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
 
-  expect(await runPasskeyFlow(startFlow)).toBeNull();
+  expect(await completeFlow()).toBeNull();
 });
 
 it('stops listening once it has a code, so a repeated link starts no second exchange', async () => {
@@ -94,7 +99,7 @@ it('stops listening once it has a code, so a repeated link starts no second exch
   Linking.addEventListener.mockReturnValueOnce(subscription);
   mockRedirect({ code: 'code-1' });
 
-  await runPasskeyFlow(startFlow);
+  await completeFlow();
 
   expect(subscription.remove).toHaveBeenCalled();
 });

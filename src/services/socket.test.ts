@@ -5,17 +5,13 @@ let token;
 let onUnauthenticated;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   token = 'token-1';
   onUnauthenticated = jest.fn();
   fakeSocket.active = false;
   createSocket({ apiUrl: 'https://api.test', getToken: () => token, onUnauthenticated });
 });
 
-afterEach(() => {
-  resetFakeSocket();
-  jest.useRealTimers();
-});
+afterEach(resetFakeSocket);
 
 function failHandshake(message) {
   emitServerEvent('connect_error', new Error(message));

@@ -9,8 +9,6 @@ import { persistQueries } from './queryPersistence';
 import { getToken, useSessionStore } from './session';
 import { endSession, restoreSession, startSession, updateSessionUser } from './sessionLifecycle';
 
-jest.useFakeTimers();
-
 const services = createServices({ ...fakePlatform, apiUrl: API_URL }, { getToken });
 
 afterEach(() => endSession(services));

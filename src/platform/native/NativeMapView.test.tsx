@@ -6,7 +6,6 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { NativeMapView } from './NativeMapView';
 
 jest.mock('react-native-maps', () => jest.requireActual('../../../test/fakeMaps'));
-jest.useFakeTimers();
 
 const REGION = { lat: -30, lng: -51, latDelta: 0.01, lngDelta: 0.01 };
 

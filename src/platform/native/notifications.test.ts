@@ -59,7 +59,7 @@ async function startSellerWithPendingOffer(offer) {
 async function receiveNotification(fields) {
   emitServerEvent('notification:new', buildNotification(fields));
   // Android awaits its channel before it schedules the notification.
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 function listRequests() {

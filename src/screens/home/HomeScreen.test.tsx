@@ -7,8 +7,6 @@ import { renderScreen } from '../../../test/renderScreen';
 
 const ORDER_BUTTON = { name: 'Order from Carlos Lima' };
 
-beforeEach(() => jest.useFakeTimers());
-
 function mockSellers(items) {
   return mockRoute('GET /sellers/nearby', { items });
 }

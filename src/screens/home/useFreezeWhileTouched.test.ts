@@ -1,8 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useFreezeWhileTouched } from './useFreezeWhileTouched';
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Shows ['old'], sends the gesture events, and then receives ['new'] for `searchKey`. */
 function refreshAfterEvents(eventNames: string[], searchKey = 'nearest') {
   const { result, rerender } = renderHook(

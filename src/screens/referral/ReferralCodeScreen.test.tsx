@@ -10,7 +10,6 @@ const SELLER_LINK = 'botija://seller/K7MQ4X';
 const LOOKUP_ROUTE = 'GET /sellers/by-code/K7MQ4X';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(Linking.addEventListener).mockClear();
   mockRoute(LOOKUP_ROUTE, buildSellerDetail());
   mockRoute('GET /sellers/seller-1', buildSellerDetail());

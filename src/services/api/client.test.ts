@@ -5,8 +5,6 @@ function createClient({ getToken = () => 'token-1', onUnauthenticated = jest.fn(
   return createApiClient({ apiUrl: API_URL, getToken, onUnauthenticated });
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the token as a bearer token', async () => {
   const route = mockRoute('GET /me', {});
 
@@ -30,7 +28,6 @@ it.each([
 });
 
 it('times out after 15 s', async () => {
-  jest.useFakeTimers();
   globalThis.fetch = (_request, { signal }) =>
     new Promise((_resolve, reject) =>
       signal.addEventListener('abort', () => reject(new Error('Aborted'))),
