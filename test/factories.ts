@@ -190,7 +190,7 @@ export function buildGeocodingResult(fields = {}) {
 }
 
 export function buildPingResponse(fields = {}) {
-  return { online: true, activeOrderId: null, pendingOffers: [], ...fields };
+  return { online: true, activeOrderId: null, orderPing: null, pendingOffers: [], ...fields };
 }
 
 export function buildBill(fields = {}) {

@@ -46,7 +46,12 @@ it('keeps the socket usable after a malformed ping without a callback', async ()
 
   const acknowledgement = await socket.emitWithAck('ping', buildPing());
 
-  expect(acknowledgement).toEqual({ online: true, activeOrderId: null, pendingOffers: [] });
+  expect(acknowledgement).toEqual({
+    online: true,
+    activeOrderId: null,
+    orderPing: null,
+    pendingOffers: [],
+  });
 });
 
 it("refuses a buyer's ping", async () => {

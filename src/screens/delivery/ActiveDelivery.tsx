@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { BuyerRow } from '../../features/orders/PartyRows';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
+import { useLatestPing } from '../../features/tracking/useLatestPing';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderAddress } from '../../services/api/schema';
@@ -51,7 +52,7 @@ function DeliveryMap({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): Re
 function AddressHeading({ order, address }: Omit<ActiveDeliveryProps, 'buyer'>): ReactNode {
   const { formatDistance } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
-  const { distanceKm } = order.lastPing ?? order;
+  const { distanceKm } = useLatestPing(order) ?? order;
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">

@@ -1,15 +1,21 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
-import { buildSellerUser } from '../../../test/factories';
+import { buildPingResponse, buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
 import { fakeDevice } from '../../../test/fakePlatform';
 import { emitServerEvent } from '../../../test/fakeSocket';
-import { buildCancelledOrder, buildOnTheWayOrder } from '../../../test/orderFactories';
+import {
+  buildCancelledOrder,
+  buildOnTheWayOrder,
+  buildPing,
+  getTimeAgo,
+} from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/renderScreen';
+import { applyPingResponse } from '../../hooks/queries/pingResponse';
 
-async function renderDelivery(fields = {}) {
+function renderDelivery(fields = {}) {
   mockRoute('GET /orders/order-1', buildOnTheWayOrder(fields));
-  await renderScreen('Delivery', { params: { orderId: 'order-1' }, user: buildSellerUser() });
+  return renderScreen('Delivery', { params: { orderId: 'order-1' }, user: buildSellerUser() });
 }
 
 it('reopens the active delivery at start-up', async () => {
@@ -34,6 +40,17 @@ it('calculates the change for a cash payment', async () => {
   await renderDelivery({ paymentMethod: 'cash', subtotalCents: 15_100, changeForCents: 20_000 });
 
   expect(await screen.findByText('R$49.00')).toBeOnTheScreen();
+});
+
+it("shows the distance from the latest ping's response", async () => {
+  const lastPing = buildPing({ distanceKm: 0.6, at: getTimeAgo(5000) });
+  const services = await renderDelivery({ lastPing });
+  await screen.findByText(/0\.6 km/);
+  const response = buildPingResponse({ orderPing: buildPing({ distanceKm: 0.2 }) });
+
+  act(() => applyPingResponse(services, response));
+
+  expect(await screen.findByText(/0\.2 km/)).toBeOnTheScreen();
 });
 
 it('requires a note to cancel for another reason', async () => {

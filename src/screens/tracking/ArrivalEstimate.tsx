@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/text';
 import { OverdueNotice } from './OverdueNotice';
 import { PanelHeading } from './PanelHeading';
 import { useDeliveryDelay } from './useDeliveryDelay';
-import { useLatestPing } from './useLatestPing';
+import { useLatestPing } from '../../features/tracking/useLatestPing';
 
 const ARRIVAL_DISTANCE_KM = 0.1;
 

@@ -9,7 +9,7 @@ import type { Order } from '../../services/api/schema';
 import { ArrivalEstimate } from './ArrivalEstimate';
 import { OrderSummary } from './OrderSummary';
 import { CancelPendingButton, PendingHeading } from './PendingOrder';
-import { useLatestPing } from './useLatestPing';
+import { useLatestPing } from '../../features/tracking/useLatestPing';
 
 export function OpenOrder({ order }: { order: Order }): ReactNode {
   const isPending = order.status === 'pending';

@@ -109,6 +109,14 @@ describe('the response', () => {
     expect((await sendPing(seller)).body.activeOrderId).toBe(order.id);
   });
 
+  it("holds the distance to the active order's address", async () => {
+    await createAcceptedOrder({ seller });
+
+    const { body } = await sendPing(seller, { distanceKm: 0.4 });
+
+    expect(body.orderPing.distanceKm).toBe(0.4);
+  });
+
   it('omits an order that ended while the ping waited for a lock', async () => {
     await createAcceptedOrder({ seller });
 

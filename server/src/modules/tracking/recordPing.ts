@@ -5,7 +5,7 @@ import type { Coordinates } from '../../utils/geo.js';
 import type { AuthenticatedUser } from '../auth/sessions.js';
 import { listOpenOrders } from '../orders/openOrders.js';
 import { presentPing } from '../orders/presentPing.js';
-import type { Order } from '../orders/schemas.js';
+import type { Order, OrderPing } from '../orders/schemas.js';
 import type { PingInput, PingResponse } from './schemas.js';
 
 // Parameters: $1 sellerId, $2 lat, $3 lng, $4 heading, $5 the time of receipt.
@@ -52,14 +52,16 @@ export async function recordPing(
   });
   const { online, activeOrder, hasPendingOffer } = getOnlyRow(rows);
 
+  let orderPing: OrderPing | null = null;
   if (activeOrder) {
     const ping = { orderId: activeOrder.id, lat, lng, heading, at: receivedAt };
-    const orderPing = presentPing(ping, activeOrder.destination, activeOrder.status);
+    orderPing = presentPing(ping, activeOrder.destination, activeOrder.status);
     dependencies.realtime.emitToUser(activeOrder.buyerId, 'ping', orderPing);
   }
   return {
     online,
     activeOrderId: activeOrder?.id ?? null,
+    orderPing,
     pendingOffers: hasPendingOffer ? await listUnexpiredOffers(dependencies, seller) : [],
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { latSchema, lngSchema } from '../../http/schemas.js';
-import { orderSchema } from '../orders/schemas.js';
+import { orderPingSchema, orderSchema } from '../orders/schemas.js';
 
 export const pingInputSchema = z
   .object({
@@ -23,6 +23,9 @@ export const pingResponseSchema = z
   .object({
     online: z.boolean(),
     activeOrderId: z.uuid().nullable(),
+    orderPing: orderPingSchema
+      .nullable()
+      .meta({ description: "This ping as the active order's buyer receives it" }),
     pendingOffers: z.array(orderSchema).meta({ description: 'Oldest first' }),
   })
   .meta({ id: 'PingResponse' });
