@@ -5,9 +5,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../theme/metrics';
 import type { ArtworkName } from './Artwork';
 import { Button } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import { Illustration } from './Illustration';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 interface ConfirmDialogProps {
   title: string;
@@ -60,14 +60,7 @@ export function ConfirmDialog({
         >
           <View className="gap-4 rounded-sheet border border-cardBorder bg-surface p-5">
             {artwork && <Illustration artwork={artwork} size={104} />}
-            <View className="gap-1">
-              <Text role="heading" variant="title" className="text-center">
-                {title}
-              </Text>
-              <Text color="textMuted" className="text-center">
-                {message}
-              </Text>
-            </View>
+            <CenteredHeading title={title} message={message} />
             {children}
             <View className="gap-2">
               <Button

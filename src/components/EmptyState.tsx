@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CenteredHeading } from './CenteredHeading';
 import { Illustration, type IllustrationProps } from './Illustration';
-import { Text } from './Text';
 
 interface EmptyStateProps extends IllustrationProps {
   title: string;
@@ -20,14 +20,7 @@ export function EmptyState({
   return (
     <View className="grow justify-center gap-4 px-3 py-4">
       <Illustration {...illustration} />
-      <View aria-live="polite" className="gap-1">
-        <Text role="heading" variant="title" className="text-center">
-          {title}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {message}
-        </Text>
-      </View>
+      <CenteredHeading title={title} message={message} />
       {children !== undefined && <View className="gap-2">{children}</View>}
     </View>
   );

@@ -36,11 +36,12 @@ export function PasswordField<Values extends FieldValues, Output>(
 
 /** States the length rule, and lets a password manager suggest a password. */
 export function NewPasswordField<Values extends FieldValues, Output>(
-  props: FormFieldProps<Values, Output>,
+  props: Omit<FormFieldProps<Values, Output>, 'label'> & { label?: string },
 ): ReactNode {
   const { t } = useTranslation();
   return (
     <PasswordField
+      label={t('auth.newPassword')}
       autoComplete="new-password"
       placeholder={t('auth.newPasswordPlaceholder')}
       hint={t('auth.passwordRule', { min: MIN_PASSWORD_LENGTH })}

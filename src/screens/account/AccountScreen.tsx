@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import type { TabScreenProps } from '../../config/routes';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { GasSafetyRow } from '../../features/support/GasSafetyRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { AddressesRow, SupportRow, VerificationRow } from './AccountRows';
 import { LanguageRow } from './LanguageRow';
@@ -30,13 +31,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactN
             onPress={() => navigation.navigate('SignInMethods')}
           />
           <LanguageRow />
-          <ListRow
-            icon="flame"
-            tone="warning"
-            title={t('gasSafety.title')}
-            subtitle={t('gasSafety.summary')}
-            onPress={() => navigation.navigate('GasSafety')}
-          />
+          <GasSafetyRow />
         </Card>
         <ThemeCard />
         <Card>

@@ -75,7 +75,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         <NewPasswordField
           control={form.control}
           name="newPassword"
-          label={t('auth.newPassword')}
           onSubmitEditing={() => submitForm()}
         />
       </ScreenScroll>

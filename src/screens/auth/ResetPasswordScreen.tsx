@@ -71,7 +71,6 @@ export function ResetPasswordScreen({
       <NewPasswordField
         control={form.control}
         name="newPassword"
-        label={t('auth.newPassword')}
         onSubmitEditing={() => submitForm()}
       />
       <Button

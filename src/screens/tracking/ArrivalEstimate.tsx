@@ -5,6 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getSellerFirstName } from '../../features/tracking/orderTextValues';
+import { useLatestPing } from '../../features/tracking/useLatestPing';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderPing } from '../../services/api/schema';
@@ -12,7 +13,6 @@ import { joinDetails } from '../../utils/text';
 import { OverdueNotice } from './OverdueNotice';
 import { PanelHeading } from './PanelHeading';
 import { useDeliveryDelay } from './useDeliveryDelay';
-import { useLatestPing } from '../../features/tracking/useLatestPing';
 
 const ARRIVAL_DISTANCE_KM = 0.1;
 

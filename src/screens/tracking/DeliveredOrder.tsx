@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { ListRow } from '../../components/ListRow';
 import { GivenRatingCard } from '../../features/orders/GivenRatingCard';
 import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { SellerRow } from '../../features/orders/PartyRows';
 import { ProofPhoto } from '../../features/orders/ProofPhoto';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
+import { GasSafetyRow } from '../../features/support/GasSafetyRow';
 import { SupportLink } from '../../features/support/SupportLink';
 import {
   calculateDeliveryMinutes,
@@ -22,7 +22,6 @@ import { OrderSummary } from './OrderSummary';
 
 export function DeliveredOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const name = getSellerFirstName(t, order);
   const minutes = calculateDeliveryMinutes(order);
   const hasGas = order.items.some(({ category }) => category === 'gas');
@@ -47,13 +46,7 @@ export function DeliveredOrder({ order }: { order: Order }): ReactNode {
         </Card>
         {hasGas && (
           <Card>
-            <ListRow
-              icon="flame"
-              tone="warning"
-              title={t('gasSafety.title')}
-              subtitle={t('gasSafety.summary')}
-              onPress={() => navigation.navigate('GasSafety')}
-            />
+            <GasSafetyRow />
           </Card>
         )}
         <SupportLink />

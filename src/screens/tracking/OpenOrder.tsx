@@ -5,11 +5,11 @@ import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { SellerRow } from '../../features/orders/PartyRows';
 import { MapScreen } from '../../features/screen/MapScreen';
 import { RouteMap } from '../../features/tracking/RouteMap';
+import { useLatestPing } from '../../features/tracking/useLatestPing';
 import type { Order } from '../../services/api/schema';
 import { ArrivalEstimate } from './ArrivalEstimate';
 import { OrderSummary } from './OrderSummary';
 import { CancelPendingButton, PendingHeading } from './PendingOrder';
-import { useLatestPing } from '../../features/tracking/useLatestPing';
 
 export function OpenOrder({ order }: { order: Order }): ReactNode {
   const isPending = order.status === 'pending';
