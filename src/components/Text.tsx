@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/typography';
+import {
+  getShrinkableTextStyle,
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+  type TextVariant,
+} from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,12 +16,15 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const variantStyle = props.adjustsFontSizeToFit
+    ? getShrinkableTextStyle(variant)
+    : TEXT_STYLES[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Unlike View, React Native's Text does not translate `aria-live`.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[variantStyle, { color: colors[color] }, style]}
       {...props}
     />
   );

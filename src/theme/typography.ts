@@ -12,6 +12,7 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 1.5;
+const POPPINS_LINE_HEIGHT_RATIO = 1.5;
 
 export const TEXT_STYLES = {
   display: {
@@ -42,3 +43,13 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof FONTS }>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/**
+ * The style of a text with `adjustsFontSizeToFit`. iOS shrinks such a text to 4 pt when its frame is
+ * rounded to less than `lineHeight`, so margins produce that height instead.
+ */
+export function getShrinkableTextStyle(variant: TextVariant): TextStyle {
+  const naturalHeight = TEXT_STYLES[variant].fontSize * POPPINS_LINE_HEIGHT_RATIO;
+  const { lineHeight = naturalHeight, ...style }: TextStyle = TEXT_STYLES[variant];
+  return { ...style, includeFontPadding: false, marginVertical: (lineHeight - naturalHeight) / 2 };
+}
