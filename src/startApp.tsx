@@ -5,8 +5,8 @@ import { applyPingResponse } from './hooks/queries/pingResponse';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformServices } from './platform/types';
-import { isAppInForeground } from './services/appState';
 import { showToast } from './services/feedback';
+import { connectNotificationTray } from './services/notificationTray';
 import { createServices, type Services } from './services/services';
 import { useOwnPositionStore } from './stores/ownPosition';
 import { getToken } from './stores/session';
@@ -25,14 +25,12 @@ export function startServices(platform: PlatformServices): Services {
     getToken,
     onUnauthenticated: () => handleUnauthenticated(services),
   });
-  const { locationReporter, pushGateway } = services;
+  const { locationReporter } = services;
 
   platform.location.registerPositionHandler(locationReporter.handlePosition);
   locationReporter.onPosition((position) => useOwnPositionStore.setState({ position }));
   locationReporter.onPingResponse((response) => applyPingResponse(services, response));
-  pushGateway.onMessage((message) => {
-    if (!isAppInForeground()) void platform.notifications.showNotification(message);
-  });
+  connectNotificationTray(services);
   return services;
 }
 

@@ -15,6 +15,11 @@ export const fakeNotifications: LocalNotifications = {
       shownNotifications: [...state.shownNotifications, message],
     }));
   },
+  async dismissNotification(messageId) {
+    fakeDevice.setState((state) => ({
+      shownNotifications: state.shownNotifications.filter(({ id }) => id !== messageId),
+    }));
+  },
   async dismissAllNotifications() {
     fakeDevice.setState({ shownNotifications: [] });
   },

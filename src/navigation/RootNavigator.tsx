@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { OverlayProvider } from '../components/Overlay';
 import { NotificationPressHandler } from '../features/notifications/NotificationPressHandler';
+import { useTrayCleanup } from '../features/notifications/useTrayCleanup';
 import { useProfileSync } from '../hooks/queries/profile';
 import { CurrentUserContext, useCurrentUser } from '../hooks/useCurrentUser';
 import { useRealtimeSync } from '../hooks/useRealtimeSync';
@@ -59,6 +60,7 @@ function SignedInNavigator(): ReactNode {
   useRealtimeSync();
   useProfileSync();
   useSellerLinks();
+  useTrayCleanup();
   return (
     <>
       <Navigator />

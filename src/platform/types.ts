@@ -91,6 +91,8 @@ export interface PushGateway {
 
 export interface LocalNotifications {
   showNotification(message: PushMessage): Promise<void>;
+  /** Does nothing when no notification of this message is shown. */
+  dismissNotification(messageId: string): Promise<void>;
   dismissAllNotifications(): Promise<void>;
   /** Also reports, once, the tap that launched the app. */
   onNotificationPress: MessageSubscriber;

@@ -7,10 +7,14 @@ import type { Order } from './api/schema';
 import type { LocationReporter } from './locationReporter';
 import type { AppSocket } from './socket';
 
+export function getOfferMessageId(orderId: string): string {
+  return `offer-${orderId}`;
+}
+
 function buildOfferMessage(offer: Order): PushMessage {
   const { formatMoney, formatDistance } = getFormatters();
   return {
-    id: `offer-${offer.id}`,
+    id: getOfferMessageId(offer.id),
     type: 'new_order',
     refId: offer.id,
     title: i18n.t('offers.titleWithAmount', { amount: formatMoney(offer.subtotalCents) }),

@@ -2,12 +2,24 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
 import { buildBill, buildNotification, buildOrder, buildSellerUser } from '../../../test/factories';
 import { mockRoute } from '../../../test/fakeApi';
+import { setAppState } from '../../../test/fakeAppState';
 import { fakeDevice, fakeNotifications } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 
 function pressNotification(fields) {
   act(() => fakeDevice.setState({ pressedNotification: buildNotification(fields) }));
 }
+
+it('empties the tray when the app returns to the foreground', async () => {
+  await renderScreen('Notifications');
+  await screen.findByRole('button', { name: 'Notify me' });
+  act(() => setAppState('background'));
+  fakeDevice.setState({ shownNotifications: [buildNotification()] });
+
+  await act(async () => setAppState('active'));
+
+  expect(fakeDevice.getState().shownNotifications).toEqual([]);
+});
 
 describe('a tap on a local notification', () => {
   let markReadRoute;

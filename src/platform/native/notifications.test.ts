@@ -2,6 +2,7 @@ import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -31,6 +32,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -96,6 +98,39 @@ it('raises one notification for an offer that arrives by socket and by ping', as
   await deliverPosition();
 
   expect(listRequests()).toHaveLength(1);
+});
+
+describe("an offer's notification", () => {
+  it.each(['expired', 'cancelled', 'accepted'])(
+    'is removed when the order is %s',
+    async (status) => {
+      await startSellerWithPendingOffer(buildOrder());
+      await deliverPosition();
+
+      emitServerEvent('order:update', buildOrder({ status }));
+
+      expect(dismissNotificationAsync.mock.calls).toEqual([[listRequests()[0].identifier]]);
+    },
+  );
+
+  it("is removed when the next ping's response omits the offer", async () => {
+    await startSellerWithPendingOffer(buildOrder());
+    await deliverPosition(0);
+    mockRoute('POST /sellers/me/location', buildPingResponse({ pendingOffers: [] }));
+
+    await deliverPosition(10);
+
+    expect(dismissNotificationAsync.mock.calls).toEqual([[listRequests()[0].identifier]]);
+  });
+
+  it("stays after a ping's response that predates the offer", async () => {
+    await startSellerWithPendingOffer(buildOrder({ id: 'older-order' }));
+    emitServerEvent('offer:new', buildOrder({ id: 'newer-order' }));
+
+    await deliverPosition();
+
+    expect(dismissNotificationAsync).not.toHaveBeenCalled();
+  });
 });
 
 it("raises a buyer's notification with sound in the background", async () => {

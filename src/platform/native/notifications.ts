@@ -3,6 +3,7 @@ import {
   AndroidImportance,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -42,6 +43,7 @@ async function showNotification(message: PushMessage): Promise<void> {
 
 export const nativeNotifications: LocalNotifications = {
   showNotification,
+  dismissNotification: dismissNotificationAsync,
   dismissAllNotifications: dismissAllNotificationsAsync,
   onNotificationPress(listener) {
     function handleResponse({ notification }: NotificationResponse): void {
