@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useLocale } from '../../i18n/formatters';
 import { readData } from '../../services/api/client';
-import { TRANSIENT_CODES } from '../../services/api/errors';
+import { isTransientFailure } from '../../services/api/errors';
 import type {
   ConfirmPasswordResetInput,
   SignInInput,
@@ -42,17 +42,28 @@ export function useSignUp(): SessionMutation<SignUpInput> {
   });
 }
 
-/** Signs out on the phone at once. The server then revokes the token and takes a seller offline. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
+/**
+ * Returns the function that signs out on the phone at once. The request that revokes the token and
+ * takes a seller offline waits in memory until the server is reachable.
+ */
+export function useSignOut(): () => void {
   const services = useServices();
-  return useMutation({
-    async mutationFn() {
-      const headers = { Authorization: `Bearer ${getToken()}` };
-      await Promise.all([endSession(services), services.api.POST('/auth/sign-out', { headers })]);
+  const revokeToken = useMutation({
+    async mutationFn(token: string | null) {
+      // After a new sign-in, the request would take that session's seller offline.
+      if (getToken()) return;
+      await services.api.POST('/auth/sign-out', { headers: { Authorization: `Bearer ${token}` } });
     },
-    // When the server is unreachable, the token expires and a seller without pings is unlisted.
-    meta: { handledCodes: [...TRANSIENT_CODES, 'UNAUTHENTICATED'] },
+    networkMode: 'online',
+    retry: (_retryCount, error) => isTransientFailure(error),
+    meta: { handledCodes: ['UNAUTHENTICATED'] },
   });
+
+  return () => {
+    const token = getToken();
+    // Ending the session discards every waiting mutation, so it comes first.
+    void endSession(services).finally(() => revokeToken.mutate(token));
+  };
 }
 
 export function useRequestResetCode(): UseMutationResult<unknown, Error, string> {

@@ -2,11 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser, buildUser } from '../../../test/factories';
-import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
+import { buildErrorResponse, mockRoute } from '../../../test/fakeApi';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
 import { fakeDevice, fakePlatform } from '../../../test/fakePlatform';
 import { renderScreen } from '../../../test/renderScreen';
 import { readUnsentProof } from '../../services/unsentProof';
+import { getToken } from '../../stores/session';
 
 const PASSKEY = { id: 'passkey-1', createdAt: '2027-01-05T12:00:00.000Z', lastUsedAt: null };
 
@@ -115,10 +116,7 @@ describe('sign-out', () => {
     await pressButton('Sign out');
   }
 
-  beforeEach(() => {
-    setNetworkConnected(false);
-    mockRoute('POST /auth/sign-out', throwNetworkError);
-  });
+  beforeEach(() => setNetworkConnected(false));
 
   it('returns to sign-in while offline', async () => {
     await renderScreen('Account');
@@ -127,6 +125,21 @@ describe('sign-out', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('revokes the token once the connection returns', async () => {
+    await renderScreen('Account');
+    const authorization = `Bearer ${getToken()}`;
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+    const signOutRoute = mockRoute('POST /auth/sign-out');
+
+    act(() => setNetworkConnected(true));
+
+    await waitFor(() =>
+      expect(signOutRoute.mock.calls).toMatchObject([[{ headers: { authorization } }]]),
+    );
   });
 
   it('warns a seller about an unsent proof', async () => {

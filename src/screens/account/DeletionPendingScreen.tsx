@@ -39,7 +39,7 @@ export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }):
           isDisabled={!isConnected}
           onPress={cancelDeletion.mutate}
         />
-        <Button label={t('account.signOut.action')} variant="outline" onPress={signOut.mutate} />
+        <Button label={t('account.signOut.action')} variant="outline" onPress={signOut} />
       </ScreenScroll>
     </Screen>
   );

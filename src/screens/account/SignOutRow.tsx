@@ -21,7 +21,7 @@ export function SignOutRow(): ReactNode {
 
   function handleConfirm(): void {
     if (hasUnsentProof) void discardUnsentProof();
-    signOut.mutate();
+    signOut();
   }
 
   return (
