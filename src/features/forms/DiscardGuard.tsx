@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before the user goes back from unsaved input. After a save, leave with `popTo` or `replace`. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -21,7 +26,10 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onCancel={() => setBlockedAction(null)}
     />
   );

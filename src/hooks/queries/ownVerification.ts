@@ -3,6 +3,7 @@ import { readData } from '../../services/api/client';
 import { buildMultipartBody } from '../../services/api/multipart';
 import type { SellerProfile, VerificationInput } from '../../services/api/schema';
 import { playSuccessHaptic } from '../../services/feedback';
+import { clearOnboardingDraft } from '../../stores/onboardingDraft';
 import { updateSessionUser } from '../../stores/sessionLifecycle';
 import { useCurrentUser } from '../useCurrentUser';
 import { useServices } from '../useServices';
@@ -41,6 +42,7 @@ export function useSubmitVerification(): UseMutationResult<SellerProfile, Error,
     },
     async onSuccess(profile, { name, phone }) {
       playSuccessHaptic();
+      clearOnboardingDraft();
       queryClient.setQueryData(SELLER_PROFILE_KEY, profile);
       await updateSessionUser(services, { ...user, name, phone });
     },

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../test/actions';
 import { buildSellerProfile, buildSellerUser } from '../../../test/factories';
@@ -59,6 +60,46 @@ it('keeps the typed details after going back from the last step', async () => {
   await pressButton('Back');
 
   expect(await screen.findByLabelText('CPF')).toHaveDisplayValue(CPF);
+});
+
+describe('the stored draft', () => {
+  const DRAFT_KEY = 'account:seller-1:onboardingDraft';
+
+  it('receives the typed details', async () => {
+    await renderOnboarding();
+
+    await fillField('CPF', CPF);
+
+    expect(await AsyncStorage.getItem(DRAFT_KEY)).toContain(CPF);
+  });
+
+  it('fills in the form after a restart', async () => {
+    await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ state: { details: { cpf: CPF } } }));
+
+    await renderOnboarding();
+
+    expect(await screen.findByLabelText('CPF')).toHaveDisplayValue(CPF);
+  });
+
+  it('is cleared by the submission', async () => {
+    await renderOnboarding();
+    await completeSteps();
+
+    await agreeAndSend();
+
+    await screen.findByText('Under review');
+    expect(await AsyncStorage.getItem(DRAFT_KEY)).not.toContain(CPF);
+  });
+
+  it('is cleared by "Discard"', async () => {
+    await renderOnboarding('Today');
+    await fillField('CPF', CPF);
+    await pressButton('Back');
+
+    await pressButton('Discard');
+
+    expect(await AsyncStorage.getItem(DRAFT_KEY)).not.toContain(CPF);
+  });
 });
 
 it('checks the same selfie again after a network failure', async () => {

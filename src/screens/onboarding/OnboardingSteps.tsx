@@ -7,6 +7,7 @@ import { DiscardGuard } from '../../features/forms/DiscardGuard';
 import { Screen } from '../../features/screen/Screen';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import type { SellerProfile } from '../../services/api/schema';
+import { clearOnboardingDraft } from '../../stores/onboardingDraft';
 import { DetailsStep } from './DetailsStep';
 import { DocumentStep } from './DocumentStep';
 import { SelfieStep } from './SelfieStep';
@@ -40,7 +41,10 @@ export function OnboardingSteps({ profile }: { profile: SellerProfile }): ReactN
         ))}
       </View>
       <CurrentStep onboarding={onboarding} />
-      <DiscardGuard hasChanges={stepIndex === 0 && onboarding.hasChanges} />
+      <DiscardGuard
+        hasChanges={stepIndex === 0 && onboarding.hasChanges}
+        onDiscard={clearOnboardingDraft}
+      />
     </Screen>
   );
 }

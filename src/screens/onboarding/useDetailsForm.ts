@@ -2,6 +2,7 @@ import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { isValidLicensePlate } from '@brazilian-utils/brazilian-utils/is-valid-license-plate';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,20 +12,12 @@ import {
   createPhoneSchema,
 } from '../../features/forms/fieldSchemas';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import type { SellerProfile, Vehicle } from '../../services/api/schema';
+import type { SellerProfile } from '../../services/api/schema';
+import { useOnboardingDraftStore, type SellerDetails } from '../../stores/onboardingDraft';
 import { formatCpf } from '../../utils/cpf';
 import { formatPhone } from '../../utils/phone';
 
 const MAX_ANP_NUMBER_LENGTH = 30;
-
-interface SellerDetails {
-  name: string;
-  cpf: string;
-  phone: string;
-  vehicle: Vehicle;
-  vehiclePlate: string;
-  anpAuthorizationNumber: string;
-}
 
 export type DetailsForm = UseFormReturn<SellerDetails>;
 
@@ -48,11 +41,11 @@ function createDetailsSchema(t: TFunction): z.ZodType<SellerDetails, SellerDetai
   });
 }
 
-/** Starts with the account's name and phone and, after a rejection, the data last submitted. */
+/** Starts with the draft, or else with the account's name and phone and the data last submitted. */
 export function useDetailsForm(profile: SellerProfile): DetailsForm {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  return useForm({
+  const form = useForm({
     resolver: zodResolver(createDetailsSchema(t)),
     mode: 'onTouched',
     defaultValues: {
@@ -62,6 +55,18 @@ export function useDetailsForm(profile: SellerProfile): DetailsForm {
       vehicle: profile.vehicle,
       vehiclePlate: profile.vehiclePlate ?? '',
       anpAuthorizationNumber: profile.anpAuthorizationNumber ?? '',
+      ...useOnboardingDraftStore.getState().details,
     },
   });
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useOnboardingDraftStore.setState({ details: values }),
+      }),
+    [subscribe],
+  );
+  return form;
 }
