@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { MissingPermissionNotice } from '../../features/permissions/MissingPermissionNotice';
 import { usePermission } from '../../hooks/queries/permissions';
@@ -20,8 +21,10 @@ export function OnlineWarnings(): ReactNode {
   );
 }
 
+/** Also covers approximate location, which counts as granted but reports minutes apart. */
 function NoSignalWarning(): ReactNode {
   const { t } = useTranslation();
+  const { openSettings } = usePermission('location');
   const position = useOwnPosition();
   const [stalePosition, setStalePosition] = useState<Position | null>();
 
@@ -37,7 +40,14 @@ function NoSignalWarning(): ReactNode {
       icon="navigate"
       title={t('dashboard.noSignal.title')}
       message={t('dashboard.noSignal.message')}
-    />
+    >
+      <Button
+        label={t('common.openSettings')}
+        variant="outline"
+        size="small"
+        onPress={openSettings}
+      />
+    </Notice>
   );
 }
 

@@ -56,7 +56,7 @@ export const dashboard = {
   },
   noSignal: {
     title: 'No GPS signal',
-    message: "Check that your phone's location is on, or customers will stop seeing you.",
+    message: 'Turn on location and allow precise location, or customers will stop seeing you.',
   },
   notificationDialog: {
     title: 'Hear every order',

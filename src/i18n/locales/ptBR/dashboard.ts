@@ -58,7 +58,7 @@ export const dashboard: typeof english = {
   },
   noSignal: {
     title: 'Sem sinal de GPS',
-    message: 'Confira se a localização do celular está ligada para não sumir da lista.',
+    message: 'Ligue o GPS e permita a localização precisa para não sumir da lista.',
   },
   notificationDialog: {
     title: 'Não perca nenhum pedido',
