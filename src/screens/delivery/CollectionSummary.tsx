@@ -24,9 +24,11 @@ export function CollectionSummary({ order }: { order: Order }): ReactNode {
           amountCents={changeCents}
         />
       )}
-      <Text variant="caption" color="textMuted">
-        {items.map(formatOrderItem).join(', ')}
-      </Text>
+      <View className="mt-1 border-t border-border pt-1.5">
+        {items.map((item) => (
+          <Text key={item.catalogItemId}>{formatOrderItem(item)}</Text>
+        ))}
+      </View>
       {refillCount > 0 && (
         <Text variant="captionStrong" color="textMuted">
           {t('delivery.emptyContainers', { count: refillCount })}
