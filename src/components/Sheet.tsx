@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { useIsNarrowScreen } from '../theme/screenSize';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -123,10 +124,11 @@ function TitleRow({
   onClose,
 }: Pick<SheetProps, 'title' | 'subtitle'> & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant={isNarrowScreen ? 'title' : 'headline'}>
           {title}
         </Text>
         {subtitle}

@@ -9,6 +9,7 @@ import { Touchable } from '../components/Touchable';
 import type { TabParamList } from '../config/routes';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
+import { useIsNarrowScreen } from '../theme/screenSize';
 import { useTheme } from '../theme/ThemeProvider';
 
 type TabName = keyof TabParamList;
@@ -68,13 +69,15 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const color = isSelected ? 'onPrimaryContainer' : 'textMuted';
+  // Equal widths would cut off the longest of five labels.
+  const widthClass = useIsNarrowScreen() ? 'shrink grow' : 'flex-1';
 
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-0.5"
+      className={`items-center justify-center gap-0.5 ${widthClass}`}
     >
       <View
         className={`h-[30px] w-12 items-center justify-center rounded-full ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}

@@ -5,16 +5,22 @@ import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
-import { useIsShortScreen } from '../../theme/screenSize';
+import { useIsNarrowScreen, useIsShortScreen } from '../../theme/screenSize';
 
 const LAYOUTS = {
-  tall: {
+  regular: {
     textClasses: 'min-h-[216px] gap-6 pt-4',
     titleVariant: 'headline',
     artworkWidthRatio: 0.42,
   },
-  short: { textClasses: 'gap-2 self-stretch', titleVariant: 'title', artworkWidthRatio: 0.28 },
+  compact: { textClasses: 'gap-2 self-stretch', titleVariant: 'title', artworkWidthRatio: 0.28 },
 } as const;
+
+function useIsCompactHero(): boolean {
+  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
+  return isShortScreen || isNarrowScreen;
+}
 
 export interface AuthHeroProps {
   title: string;
@@ -26,7 +32,7 @@ export interface AuthHeroProps {
 /** The form's card overlaps the bottom 32 dp. */
 export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroProps): ReactNode {
   const { width } = useWindowDimensions();
-  const layout = useIsShortScreen() ? LAYOUTS.short : LAYOUTS.tall;
+  const layout = useIsCompactHero() ? LAYOUTS.compact : LAYOUTS.regular;
 
   return (
     <BrandHeader className="flex-row items-end gap-1 pb-11">
@@ -49,17 +55,13 @@ export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroP
 }
 
 export function Wordmark(): ReactNode {
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactHero();
   return (
     <View className="flex-row items-center gap-2">
       <View className="overflow-hidden rounded-tile border-2 border-white">
-        <Artwork name="logo" size={isShortScreen ? 34 : 44} />
+        <Artwork name="logo" size={isCompact ? 34 : 44} />
       </View>
-      <Text
-        variant={isShortScreen ? 'headline' : 'display'}
-        color="white"
-        maxFontSizeMultiplier={1}
-      >
+      <Text variant={isCompact ? 'headline' : 'display'} color="white" maxFontSizeMultiplier={1}>
         Botijá
       </Text>
     </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import { useIsConnected } from '../../hooks/useIsConnected';
 
 /** The failure of one card's query, which leaves the rest of the dashboard usable. */
@@ -20,7 +20,13 @@ export function RetryCard({
       <Text color="textMuted" className="flex-1">
         {message}
       </Text>
-      <TextButton label={t('common.tryAgain')} isDisabled={!isConnected} onPress={onRetry} />
+      <IconButton
+        icon="refresh"
+        variant="primary"
+        label={t('common.tryAgain')}
+        isDisabled={!isConnected}
+        onPress={onRetry}
+      />
     </Card>
   );
 }

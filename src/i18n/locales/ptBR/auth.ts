@@ -29,7 +29,7 @@ export const auth: typeof english = {
     },
     title: 'Falta pouco, {{name}}',
     signInInstead: 'Entrar com este e-mail',
-    withPasskey: 'Prefiro chave de acesso',
+    withPasskey: 'Criar chave de acesso',
     privacy: 'Como usamos seus dados',
   },
   reset: {

@@ -18,7 +18,7 @@ export const onboarding: typeof english = {
     anpNumberHint: 'A autorização da revenda de gás para a qual você entrega.',
   },
   selfie: {
-    title: 'Tire uma selfie',
+    title: 'Sua selfie',
     permission:
       'Nossa equipe compara a selfie com o seu documento. Os clientes nunca veem essa foto.',
     instruction: 'Encaixe o rosto na moldura',
