@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../src/components/Chip';
 import type { CameraViewProps } from '../../src/platform/types';
+import { fakeDevice } from './fakeDevice';
 import { getSamplePhoto, SAMPLE_PHOTOS, type SampleName } from './samplePhotos';
 
 const SAMPLES_BY_FACING = {
@@ -11,12 +12,15 @@ const SAMPLES_BY_FACING = {
 } as const;
 
 /** Shows a sample photo as the preview, with chips that choose which one is taken. */
-export function FakeCameraView({ ref, facing, onReady }: CameraViewProps): ReactNode {
+export function FakeCameraView({ ref, facing, onReady, onError }: CameraViewProps): ReactNode {
   const sampleNames = SAMPLES_BY_FACING[facing];
   const [selectedName, setSelectedName] = useState<SampleName>(sampleNames[0]);
 
   useImperativeHandle(ref, () => ({ takePhoto: async () => getSamplePhoto(selectedName) }));
-  useEffect(() => onReady(), [onReady]);
+  useEffect(() => {
+    if (fakeDevice.getState().isCameraAvailable) onReady();
+    else onError();
+  }, [onReady, onError]);
 
   return (
     <View className="absolute inset-0 flex-row items-end justify-center gap-2 p-1">

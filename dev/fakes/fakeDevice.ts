@@ -14,6 +14,8 @@ interface FakeDeviceState {
   promptAnswer: PermissionStatus;
   /** Null is a phone without a GPS fix. */
   position: Omit<Position, 'timestampMs'> | null;
+  /** False is a camera that another app holds. */
+  isCameraAvailable: boolean;
   isLocationTaskRunning: boolean;
   isOfferAlarmOn: boolean;
   storedToken: string | null;
@@ -33,6 +35,7 @@ export const fakeDevice = createStore<FakeDeviceState>(() => ({
   permissions: {},
   promptAnswer: 'granted',
   position: { lat: -30.0298, lng: -51.2168, heading: 120 },
+  isCameraAvailable: true,
   isLocationTaskRunning: false,
   isOfferAlarmOn: false,
   storedToken: null,

@@ -15,11 +15,7 @@ test('auth: sign-in and its refusals', async ({ openApp }) => {
   await expect(getButton(page, 'common.support.action')).toBeVisible();
   await captureScreen(page, 'auth-sign-in');
 
-  const releaseRequests = await delayRequests(page, /sign-in/);
   await signIn(page, { ...buyer, password: 'wrong password' });
-  await captureScreen(page, 'auth-sign-in-loading');
-
-  releaseRequests();
   await expect(page.getByText(getText('errors.INVALID_CREDENTIALS'))).toBeVisible();
   await captureScreen(page, 'auth-sign-in-wrong-password');
 
@@ -31,6 +27,15 @@ test('auth: sign-in and its refusals', async ({ openApp }) => {
   await signIn(page, buyer);
   await expect(page.getByText(getText('errors.NETWORK_ERROR'))).toBeVisible();
   await captureScreen(page, 'auth-sign-in-offline');
+});
+
+test('auth: sign-in in progress', async ({ openApp }) => {
+  const buyer = await createBuyer();
+  const page = await openApp();
+
+  await delayRequests(page, /sign-in/);
+  await signIn(page, buyer);
+  await captureScreen(page, 'auth-sign-in-loading');
 });
 
 test('auth: sign-up', async ({ openApp }) => {

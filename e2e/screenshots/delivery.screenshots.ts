@@ -80,3 +80,17 @@ test('delivery: refused permissions and a cancellation', async ({ openApp }) => 
   await expect(getHeading(page, 'delivery.cancelled.title')).toBeVisible();
   await captureScreen(page, 'delivery-cancelled');
 });
+
+test('delivery: no map and a camera error', async ({ openApp }) => {
+  const seller = await createOnlineSeller();
+  await createOnTheWayOrder(await createBuyer(), seller, buildCashOrderFields(seller));
+  const page = await openApp(seller, {
+    device: { ...SELLER_DEVICE, hasMap: false, isCameraAvailable: false },
+  });
+
+  await expect(getButton(page, 'delivery.deliver')).toBeVisible();
+  await captureScreen(page, 'delivery-no-map');
+  await getButton(page, 'delivery.deliver').click();
+  await expect(getHeading(page, 'photos.cameraError.title')).toBeVisible();
+  await captureScreen(page, 'proof-camera-error');
+});

@@ -2,6 +2,7 @@ import { createApprovedSeller, createDraftSeller, createReviewer } from '../supp
 import { openAccountRow } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getField, getHeading } from '../support/controls';
+import { setDeviceState } from '../support/device';
 import { delayRequests, failRequests } from '../support/network';
 import { expect, test } from '../support/test';
 import { getText } from '../support/texts';
@@ -41,10 +42,15 @@ test('onboarding: steps, refusals and review', async ({ openApp }) => {
     await takeSamplePhoto(page, 'One face');
     await getButton(page, 'common.continue').waitFor();
     await captureScreen(page, 'onboarding-selfie-passed');
+    await setDeviceState(page, { isCameraAvailable: false });
     await getButton(page, 'common.continue').click();
   });
 
   await test.step('document', async () => {
+    await expect(getHeading(page, 'photos.cameraError.title')).toBeVisible();
+    await captureScreen(page, 'onboarding-document-camera-error');
+    await setDeviceState(page, { isCameraAvailable: true });
+    await getButton(page, 'common.tryAgain').click();
     await page.getByRole('radio', { name: 'Document' }).click();
     await captureScreen(page, 'onboarding-document-camera');
     await getButton(page, 'photos.takePhoto').click();
