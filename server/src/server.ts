@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
 import { createDatabase, createPool } from './db/client.js';
 import type { Dependencies } from './dependencies.js';
+import { createHttpServer } from './http/httpServer.js';
 import { createRateLimiters } from './http/rateLimits.js';
 import { createLogger } from './logger.js';
 import { acceptConnections } from './realtime/connections.js';
@@ -38,7 +39,7 @@ export async function startServer({
     rateLimiters: createRateLimiters(pool),
   };
 
-  const httpServer = createServer(createApp(dependencies, middleware));
+  const httpServer = createHttpServer(createApp(dependencies, middleware));
   acceptConnections(io, dependencies);
   io.attach(httpServer);
   await once(httpServer.listen(options.config.PORT), 'listening');
