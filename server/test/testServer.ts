@@ -7,6 +7,7 @@ import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
 import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/server.js';
 import { addMilliseconds } from '../src/utils/time.js';
+import { waitUntilListening } from './backends.js';
 
 const ADDRESS_INDEX_TABLES = [
   'cities',
@@ -22,6 +23,9 @@ export const mailer = { sendMail: vi.fn(async (_message) => {}) };
 export const faceDetector = { countFaces: vi.fn(async (_jpeg) => 1) };
 
 export const database = await createTemporaryDatabase(inject('templateDatabaseName'));
+export const applicationName = database.name;
+vi.stubEnv('PGAPPNAME', applicationName);
+
 const server = await startServer({
   config: parseConfig({
     ...DEVELOPMENT_ENVIRONMENT,
@@ -33,6 +37,7 @@ const server = await startServer({
   mailer,
   faceDetector,
 });
+await waitUntilListening({ applicationName });
 
 export const { dependencies } = server;
 export const { db, clock } = dependencies;

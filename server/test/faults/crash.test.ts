@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createPendingOrder, getOrder } from '../factories/orders.js';
 import { createBuyer } from '../factories/users.js';
-import { makeOffersOverdue } from './support/backends.js';
 import {
   calculateExpectedStocks,
   listStocks,
@@ -9,7 +8,7 @@ import {
   retryPlacements,
   runOrderStream,
 } from './support/orderStream.js';
-import { bindUser, startServerProcess } from './support/serverProcess.js';
+import { bindUser, makeOffersOverdue, startServerProcess } from './support/serverProcess.js';
 
 describe('after SIGKILL during a stream of orders, and a restart', () => {
   async function crashAndRestart() {

@@ -1,17 +1,10 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
+import { waitUntilBlocked, waitUntilListening } from '../backends.js';
 import { createPendingOrder, getOrder, placeOrder } from '../factories/orders.js';
 import { buildPing, createOnlineSeller } from '../factories/sellers.js';
 import { createBuyer } from '../factories/users.js';
 import { connectSocket, waitForEvent } from '../sockets.js';
-import {
-  makeOffersOverdue,
-  runWithSellerLocked,
-  startOutage,
-  terminateBackends,
-  waitUntilBlocked,
-  waitUntilListening,
-} from './support/backends.js';
 import {
   calculateExpectedStocks,
   listStocks,
@@ -19,7 +12,14 @@ import {
   retryPlacements,
   runOrderStream,
 } from './support/orderStream.js';
-import { bindUser, startServerProcess, waitForOutput } from './support/serverProcess.js';
+import { startOutage, terminateBackends } from './support/outage.js';
+import { createBilledSeller, runWithSellerLocked } from './support/sellerLock.js';
+import {
+  bindUser,
+  makeOffersOverdue,
+  startServerProcess,
+  waitForOutput,
+} from './support/serverProcess.js';
 
 describe('an outage during a stream of orders', () => {
   async function interruptOrderStream(server) {
@@ -103,7 +103,7 @@ describe('after an outage', () => {
 
 it('answers 503 when the backend of a transaction in progress is terminated', async () => {
   const server = await startServerProcess();
-  const [buyer, seller] = [bindUser(await createBuyer(), server), await createOnlineSeller()];
+  const [buyer, seller] = [bindUser(await createBuyer(), server), await createBilledSeller()];
 
   const [response] = await runWithSellerLocked(seller, () =>
     Promise.all([

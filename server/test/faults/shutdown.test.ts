@@ -1,11 +1,12 @@
 import { Agent } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
 import { placeOrder } from '../factories/orders.js';
-import { createOnlineSeller } from '../factories/sellers.js';
 import { createBuyer } from '../factories/users.js';
 import { connectSocket, waitForEvent } from '../sockets.js';
-import { runWithSellerLocked, startOutage, waitUntilBlocked } from './support/backends.js';
 import { bindUser, startServerProcess, waitForOutput } from './support/serverProcess.js';
+import { waitUntilBlocked } from '../backends.js';
+import { startOutage } from './support/outage.js';
+import { createBilledSeller, runWithSellerLocked } from './support/sellerLock.js';
 
 /** Sends SIGTERM while the order's transaction is in progress, on a keep-alive connection. */
 async function placeOrderDuringShutdown(seller) {
@@ -50,13 +51,13 @@ it('exits with code 0 while the database is unavailable', async () => {
 });
 
 it('answers a request in progress', async () => {
-  const { response } = await placeOrderDuringShutdown(await createOnlineSeller());
+  const { response } = await placeOrderDuringShutdown(await createBilledSeller());
 
   expect(response.status).toBe(200);
 });
 
 it('sends the events of a request in progress to other instances', async () => {
-  const seller = await createOnlineSeller();
+  const seller = await createBilledSeller();
   const offer = waitForEvent(await connectSocket(seller), 'offer:new');
 
   const { response } = await placeOrderDuringShutdown(seller);
@@ -65,7 +66,7 @@ it('sends the events of a request in progress to other instances', async () => {
 });
 
 it('exits with code 0 although a client keeps its keep-alive connection busy', async () => {
-  const { server, buyer, agent } = await placeOrderDuringShutdown(await createOnlineSeller());
+  const { server, buyer, agent } = await placeOrderDuringShutdown(await createBilledSeller());
 
   await sendRequestsUntilRefused(buyer, agent);
 

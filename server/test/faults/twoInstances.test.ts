@@ -1,14 +1,16 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { waitUntilBlocked } from '../backends.js';
 import { runConcurrently } from '../concurrency.js';
 import { deliverOrderAt } from '../factories/bills.js';
 import { createAcceptedOrder, createPendingOrder } from '../factories/orders.js';
-import { buildPing, createOnlineSeller } from '../factories/sellers.js';
+import { buildPing, createOnlineSeller, updateSellerProfile } from '../factories/sellers.js';
 import { createBuyer } from '../factories/users.js';
 import { listNotificationKinds } from '../notifications.js';
 import { connectSocket, recordEvents, waitForEvent } from '../sockets.js';
-import { makeOffersOverdue, runWithSellerLocked, waitUntilBlocked } from './support/backends.js';
+import { createBilledSeller, runWithSellerLocked } from './support/sellerLock.js';
 import {
   bindUser,
+  makeOffersOverdue,
   spawnServer,
   startServerProcess,
   waitUntilReady,
@@ -82,7 +84,7 @@ describe('a job that both instances run at once', () => {
   }
 
   it('expires an offer once', async () => {
-    const [buyer, seller] = [await createBuyer(), await createOnlineSeller()];
+    const [buyer, seller] = [await createBuyer(), await createBilledSeller()];
     await createPendingOrder({ buyer, seller });
     await makeOffersOverdue();
 
@@ -91,9 +93,11 @@ describe('a job that both instances run at once', () => {
     expect(await listNotificationKinds(buyer)).toEqual(['order_expired']);
   });
 
-  it('closes a bill once and marks it overdue once', async () => {
+  it('performs each billing step once', async () => {
     const seller = await createOnlineSeller();
     await deliverOrderAt('2025-03-05T12:00-03:00', seller);
+    // Otherwise markSilentSellersOffline would add a notification if a minute began meanwhile.
+    await updateSellerProfile(seller, { online: false });
 
     await raceJobs(seller);
 

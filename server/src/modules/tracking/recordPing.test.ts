@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { waitUntilBlocked } from '../../../test/backends.js';
 import { collectEvents, getPayloads } from '../../../test/events.js';
 import {
   createAcceptedOrder,
@@ -15,7 +15,7 @@ import {
   sendPing,
 } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
-import { advanceClock, clock, db, dependencies } from '../../../test/testServer.js';
+import { advanceClock, applicationName, clock, dependencies } from '../../../test/testServer.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
 import { cancelOpenOrders } from '../orders/cancelOpenOrders.js';
@@ -32,13 +32,6 @@ beforeEach(async () => {
 async function collectPings(user, pingOptions = {}) {
   const events = await collectEvents(user, () => sendPing(seller, pingOptions).expect(200));
   return getPayloads(events, 'ping');
-}
-
-function countBlockedQueries() {
-  return db.$count(
-    sql`pg_stat_activity`,
-    sql`datname = current_database() and wait_event_type = 'Lock'`,
-  );
 }
 
 describe('presence', () => {
@@ -123,7 +116,7 @@ describe('the response', () => {
     const { pendingResponse } = await runInTransaction(dependencies, async (transaction) => {
       await cancelOpenOrders(transaction, seller);
       const pendingResponse = Promise.resolve(sendPing(seller));
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitUntilBlocked({ applicationName });
       return { pendingResponse };
     });
 

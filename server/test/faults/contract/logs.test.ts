@@ -2,11 +2,11 @@ import { expect, it } from 'vitest';
 import { buildPing, createOnlineSeller } from '../../factories/sellers.js';
 import { connectSocket } from '../../sockets.js';
 import { dependencies } from '../../testServer.js';
-import { startOutage } from '../support/backends.js';
 import { waitForOutput } from '../support/serverProcess.js';
 import { sendRequest, server } from './contractServer.js';
 import { OPERATIONS } from './operations.js';
 import { createValidInput } from './validInputs/index.js';
+import { startOutage } from '../support/outage.js';
 
 const SENSITIVE_KEY =
   /^(token|secret|flowId|codeVerifier|.*password|cpf|email|phone|street|lat|lng)$/i;

@@ -2,12 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
 import { orders } from '../../../src/db/schema/orders.js';
+import { WAIT_OPTIONS } from '../../backends.js';
 import { runConcurrently } from '../../concurrency.js';
 import { deliverOrder, placeOrder } from '../../factories/orders.js';
 import { createOnlineSeller, getStock } from '../../factories/sellers.js';
 import { createBuyer } from '../../factories/users.js';
 import { db } from '../../testServer.js';
-import { WAIT_OPTIONS } from './backends.js';
 import { bindUser } from './serverProcess.js';
 
 const PAIR_COUNT = 6;

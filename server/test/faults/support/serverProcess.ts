@@ -5,8 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { beforeEach, onTestFinished, vi } from 'vitest';
 import { DEVELOPMENT_ENVIRONMENT } from '../../../dev/environment.js';
-import { createClient, database, setClock } from '../../testServer.js';
-import { WAIT_OPTIONS, waitUntilListening } from './backends.js';
+import { WAIT_OPTIONS, waitUntilListening } from '../../backends.js';
+import { createClient, database, db, setClock } from '../../testServer.js';
+import { terminateBackends } from './outage.js';
 
 const POOL_SIZE = 4;
 
@@ -36,9 +37,11 @@ export function spawnServer({
     applicationName,
     exitCode,
     output: '',
-    /** Resolves to the exit code. */
-    stop(signal = 'SIGKILL') {
+    /** Resolves to the exit code, when no backend of the process can still commit. */
+    async stop(signal = 'SIGKILL') {
       child.kill(signal);
+      await exitCode;
+      await terminateBackends(server);
       return exitCode;
     },
   };
@@ -73,4 +76,9 @@ export function waitForOutput(server, pattern: RegExp) {
 /** A copy of `user` whose `client` sends its requests to `server`. */
 export function bindUser(user, server) {
   return { ...user, client: createClient(user.token, server.url) };
+}
+
+/** Replaces 60 s of waiting, since a test cannot advance the clock of a server process. */
+export async function makeOffersOverdue() {
+  await db.execute("update orders set expires_at = created_at where status = 'pending'");
 }
