@@ -9,7 +9,7 @@ import { createHttpServer } from './http/httpServer.js';
 import { createRateLimiters } from './http/rateLimits.js';
 import { createLogger } from './logger.js';
 import { acceptConnections } from './realtime/connections.js';
-import { createRealtime, createSocketServer } from './realtime/socketServer.js';
+import { createSocketServer } from './realtime/socketServer.js';
 
 interface ServerOptions extends Pick<Dependencies, 'config' | 'clock' | 'mailer' | 'faceDetector'> {
   middleware?: RequestHandler[];
@@ -29,13 +29,13 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const logger = createLogger(options.config);
   const pool = createPool(options.config, logger);
-  const io = createSocketServer(pool, logger);
+  const { io, realtime } = createSocketServer(pool, logger);
   const dependencies: Dependencies = {
     ...options,
     logger,
     pool,
     db: createDatabase(pool),
-    realtime: createRealtime(io),
+    realtime,
     rateLimiters: createRateLimiters(pool),
   };
 
@@ -50,6 +50,7 @@ export async function startServer({
     async close() {
       disableKeepAlive(httpServer);
       await io.close();
+      await realtime.flushEvents();
       await pool.end();
     },
   };

@@ -8,6 +8,7 @@ import { dependencies } from './testServer.js';
 export async function collectEvents(user, action) {
   const events = recordEvents(await connectSocket(user));
   await action();
+  await dependencies.realtime.flushEvents();
 
   const markerId = randomUUID();
   await notifyUsers(dependencies, [{ userId: user.id, kind: 'order_expired', refId: markerId }]);

@@ -1,9 +1,12 @@
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
-import { serverUrl } from './testServer.js';
+import { dependencies, serverUrl } from './testServer.js';
 
 /** Rejects with the handshake's error. The socket is closed when the test ends. */
 export async function connectSocket({ token }, url = serverUrl) {
+  // Otherwise the socket could receive an event of the test's setup.
+  await dependencies.realtime.flushEvents();
+
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },

@@ -4,12 +4,12 @@ import { createDatabase, createPool } from '../db/client.js';
 import type { Dependencies } from '../dependencies.js';
 import { createRateLimiters } from '../http/rateLimits.js';
 import { createLogger } from '../logger.js';
-import { createRealtime, createSocketServer } from '../realtime/socketServer.js';
+import { createSocketServer } from '../realtime/socketServer.js';
 import { runCommand } from './runCommand.js';
 
 // A command serves no request, so the variables that only routes read are empty.
 const COMMAND_CONFIG: Omit<Config, 'DATABASE_URL'> = {
-  // The socket adapter holds one connection, so all queries run in order on the other.
+  // The socket adapter holds one connection.
   DATABASE_POOL_SIZE: 2,
   LOG_LEVEL: 'warn',
   PORT: 0,
@@ -30,8 +30,7 @@ export async function runServiceCommand(
   await runCommand(async (databaseUrl) => {
     const dependencies = createDependencies({ ...COMMAND_CONFIG, DATABASE_URL: databaseUrl });
     await command(dependencies);
-    // Completes after the NOTIFY queries of the events that the command emitted.
-    await dependencies.pool.query('select 1');
+    await dependencies.realtime.flushEvents();
   });
   // The socket adapter's connection and timers would keep the process running.
   process.exit();
@@ -46,7 +45,7 @@ function createDependencies(config: Config): Dependencies {
     pool,
     clock: systemClock,
     db: createDatabase(pool),
-    realtime: createRealtime(createSocketServer(pool, logger)),
+    realtime: createSocketServer(pool, logger).realtime,
     rateLimiters: createRateLimiters(pool),
     mailer: null,
     faceDetector: { countFaces: () => Promise.reject(new Error('A command has no face detector')) },

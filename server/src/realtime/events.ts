@@ -14,7 +14,7 @@ export const serverEventsSchema = z
 
 type ServerEvents = z.input<typeof serverEventsSchema>;
 
-/** Reaches a user's sockets on every instance. */
+/** Reaches a user's sockets on every instance. Events can arrive in any order. */
 export interface Realtime {
   emitToUser<Event extends keyof ServerEvents>(
     userId: string,
@@ -22,6 +22,8 @@ export interface Realtime {
     payload: ServerEvents[Event],
   ): void;
   disconnectSessions(sessionIds: string[]): void;
+  /** Resolves when every event emitted so far has been sent. */
+  flushEvents(): Promise<void>;
   /** The session of each socket that is connected to this instance. */
   listLocalSessionIds(): string[];
 }

@@ -15,19 +15,25 @@ export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
-export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
-  return new Server({
+export function createSocketServer(
+  pool: pg.Pool,
+  logger: Logger,
+): { io: Server; realtime: Realtime } {
+  const adapterPool = createAdapterPool(pool);
+  const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(createAdapterPool(pool), {
+    adapter: createAdapter(adapterPool, {
       errorHandler: (error) => logger.warn({ error }, 'Socket adapter error'),
     }),
   });
+  return { io, realtime: createRealtime(io, adapterPool.waitForPendingQueries) };
 }
 
-export function createRealtime(io: Server): Realtime {
+function createRealtime(io: Server, flushEvents: () => Promise<void>): Realtime {
   return {
+    flushEvents,
     emitToUser(userId, event, payload) {
       io.to(getUserRoom(userId)).emit(event, serverEventsSchema.shape[event].parse(payload));
     },

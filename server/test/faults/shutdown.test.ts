@@ -1,12 +1,19 @@
 import { Agent } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
-import { placeOrder } from '../factories/orders.js';
-import { createBuyer } from '../factories/users.js';
-import { connectSocket, waitForEvent } from '../sockets.js';
-import { bindUser, startServerProcess, waitForOutput } from './support/serverProcess.js';
 import { waitUntilBlocked } from '../backends.js';
+import { runConcurrently } from '../concurrency.js';
+import { getPayloads } from '../events.js';
+import { createPendingOrder, placeOrder } from '../factories/orders.js';
+import { createBuyer } from '../factories/users.js';
+import { connectSocket, recordEvents, waitForEvent } from '../sockets.js';
 import { startOutage } from './support/outage.js';
 import { createBilledSeller, runWithSellerLocked } from './support/sellerLock.js';
+import {
+  bindUser,
+  makeOffersOverdue,
+  startServerProcess,
+  waitForOutput,
+} from './support/serverProcess.js';
 
 /** Sends SIGTERM while the order's transaction is in progress, on a keep-alive connection. */
 async function placeOrderDuringShutdown(seller) {
@@ -63,6 +70,22 @@ it('sends the events of a request in progress to other instances', async () => {
   const { response } = await placeOrderDuringShutdown(seller);
 
   expect(await offer).toMatchObject({ id: response.body.id });
+});
+
+it('sends every event of a job in progress to other instances', async () => {
+  const seller = await createBilledSeller();
+  await runConcurrently(10, () => createPendingOrder({ seller }));
+  await makeOffersOverdue();
+  const events = recordEvents(await connectSocket(seller));
+
+  await runWithSellerLocked(seller, async () => {
+    const server = await startServerProcess();
+    await waitUntilBlocked(server);
+    server.stop('SIGTERM');
+    await waitForOutput(server, /Server stopping/);
+  });
+
+  await expect.poll(() => getPayloads(events, 'order:update')).toHaveLength(10);
 });
 
 it('exits with code 0 although a client keeps its keep-alive connection busy', async () => {
