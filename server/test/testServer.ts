@@ -8,14 +8,8 @@ import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/server.js';
 import { addMilliseconds } from '../src/utils/time.js';
 import { waitUntilListening } from './backends.js';
+import { deleteUserData } from '../dev/deleteUserData.js';
 
-const ADDRESS_INDEX_TABLES = [
-  'cities',
-  'streets',
-  'street_segments',
-  'street_terms',
-  'address_points',
-];
 const START_TIME = new Date('2027-03-20T12:00:00-03:00');
 let now = START_TIME;
 
@@ -56,23 +50,11 @@ export function advanceClock(durationMs: number) {
   now = addMilliseconds(now, durationMs);
 }
 
-// One statement, so that foreign keys are checked after every table is empty. TRUNCATE is slower.
-async function deleteUserData() {
-  const { rows } = await dependencies.pool.query(
-    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
-    [ADDRESS_INDEX_TABLES],
-  );
-  const deletions = rows.map(
-    ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,
-  );
-  await dependencies.pool.query(`with ${deletions.join()} select`);
-}
-
 beforeEach(async () => {
   now = START_TIME;
   mailer.sendMail.mockReset();
   faceDetector.countFaces.mockReset();
-  await deleteUserData();
+  await deleteUserData(dependencies.pool);
 });
 
 afterAll(async () => {

@@ -13,6 +13,7 @@ import { hashPassword } from '../../src/modules/auth/passwords.js';
 import type { Session } from '../../src/modules/auth/schemas.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
 import { importAddresses } from '../../src/modules/geocoding/import/importAddresses.js';
+import { deleteUserData } from '../deleteUserData.js';
 
 // Later than any time to which a test advances the clock.
 const SESSION_EXPIRY = new Date('2100-01-01');
@@ -36,7 +37,7 @@ export const commands = {
   async resetServer({ pool }: Dependencies): Promise<void> {
     clockOffsetMs = 0;
     sentMessages = [];
-    await pool.query('truncate users, photos, rate_limits cascade');
+    await deleteUserData(pool);
   },
 
   /** Jobs run only here, so nothing expires unless a test advances the clock. */

@@ -1,7 +1,6 @@
 // The server of one end-to-end worker: its own database, no simulators, and a clock that tests
 // advance. The parent process calls the functions of commands.ts over IPC.
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import cors from 'cors';
 import { createFaceDetector } from '../../src/adapters/faceDetector.js';
 import { parseConfig } from '../../src/config.js';
@@ -18,29 +17,23 @@ interface CommandRequest {
   argument: never;
 }
 
-// PUBLIC_URL contains the port, so the port is chosen before the server starts.
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0);
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 async function startTestServer(databaseUrl: string): Promise<RunningServer> {
   await migrateDatabase(databaseUrl);
   await loadBundledIndex(databaseUrl);
 
-  const port = await findFreePort();
   const config = parseConfig({
     ...DEVELOPMENT_ENVIRONMENT,
     DATABASE_URL: databaseUrl,
-    PORT: String(port),
-    PUBLIC_URL: `http://localhost:${port}`,
+    PORT: '0',
     PASSKEY_EXTRA_REDIRECT_URI: `${process.env.APP_URL}/passkey`,
     LOG_LEVEL: 'error',
   });
   const middleware = [cors({ maxAge: 600 })];
-  return startServer({ config, clock, mailer, faceDetector: createFaceDetector(), middleware });
+  const faceDetector = createFaceDetector();
+  const server = await startServer({ config, clock, mailer, faceDetector, middleware });
+  // The port is known only now. Routes read PUBLIC_URL at each request.
+  config.PUBLIC_URL = `http://localhost:${server.port}`;
+  return server;
 }
 
 async function serveCommandsUntilDisconnect({ dependencies }: RunningServer): Promise<void> {
