@@ -3,12 +3,12 @@
 import supertest from 'supertest';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase } from '../dev/databases.js';
+import { deleteUserData } from '../dev/deleteUserData.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
 import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/server.js';
 import { addMilliseconds } from '../src/utils/time.js';
 import { waitUntilListening } from './backends.js';
-import { deleteUserData } from '../dev/deleteUserData.js';
 
 const START_TIME = new Date('2027-03-20T12:00:00-03:00');
 let now = START_TIME;
@@ -35,11 +35,16 @@ await waitUntilListening({ applicationName });
 
 export const { dependencies } = server;
 export const { db, clock } = dependencies;
-export const serverUrl = `http://localhost:${server.port}`;
-export const anonymousClient = supertest(serverUrl);
+export const serverUrl = `http://127.0.0.1:${server.port}`;
+export const anonymousClient = createAnonymousClient(serverUrl);
+
+// With supertest's `Connection: close`, a refusal before the body is read can end in EPIPE.
+export function createAnonymousClient(url: string) {
+  return supertest.agent(url).set('Connection', 'keep-alive');
+}
 
 export function createClient(token: string, url = serverUrl) {
-  return supertest.agent(url).auth(token, { type: 'bearer' });
+  return createAnonymousClient(url).auth(token, { type: 'bearer' });
 }
 
 export function setClock(isoTime: string) {

@@ -1,22 +1,15 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { createPasswordUser, signIn } from '../../test/factories/accounts.js';
 import { createAcceptedOrder } from '../../test/factories/orders.js';
 import { createOnlineSeller } from '../../test/factories/sellers.js';
 import { createBuyer } from '../../test/factories/users.js';
+import { runCli } from '../../test/runCli.js';
 import { connectSocket, recordEvents, waitForEvent } from '../../test/sockets.js';
 import { dependencies } from '../../test/testServer.js';
 import { suspendUser } from '../modules/accounts/suspension.js';
 
 function runSuspendUser(...args) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import=tsx', 'src/cli/suspendUser.ts', ...args],
-    {
-      env: { DATABASE_URL: dependencies.config.DATABASE_URL },
-    },
-  );
+  return runCli('suspendUser', args);
 }
 
 it("disconnects the user's socket on a running instance", async () => {

@@ -45,7 +45,7 @@ beforeAll(async () => {
     cwd: releaseDirectory,
     env: { DATABASE_URL: database.url },
   });
-}, 180_000);
+});
 
 afterAll(() => rm(releaseDirectory, { recursive: true }));
 

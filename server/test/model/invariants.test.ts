@@ -8,7 +8,6 @@ import { getCatalog, runStep, stepArbitrary } from './steps.js';
 const SEED = 20_270_320;
 const SEQUENCE_COUNT = 10;
 const MAX_STEP_COUNT = 80;
-const TEST_TIMEOUT_MS = 240_000;
 
 async function assertStockMatchesModel(model, seller) {
   for (const item of await getCatalog(seller)) {
@@ -48,7 +47,6 @@ async function checkSequence(steps) {
 
 it(
   'keeps stock, active orders and bills consistent through random concurrent actions',
-  { timeout: TEST_TIMEOUT_MS },
   async () => {
     const sequenceArbitrary = fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' });
 

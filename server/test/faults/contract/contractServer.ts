@@ -1,10 +1,9 @@
 // Importing this module starts a server process, and its SMTP server, for the importing test file.
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
-import supertest from 'supertest';
 import { afterAll, beforeAll } from 'vitest';
 import { loadBundledIndex } from '../../../src/modules/geocoding/loadBundledIndex.js';
-import { database } from '../../testServer.js';
+import { createAnonymousClient, database } from '../../testServer.js';
 import { spawnServer, waitUntilReady } from '../support/serverProcess.js';
 
 // The refusal quotes the recipient, as a real server's does.
@@ -34,7 +33,8 @@ afterAll(async () => {
 /** The input has one key per OpenAPI parameter location, beside `user` and `body`. */
 export function sendRequest(operation, { user, path, query = {}, header = {}, body }) {
   const url = operation.path.replaceAll(/\{(\w+)\}/g, (_, name) => encodeURIComponent(path[name]));
-  const request = supertest(server.url)[operation.method](url).query(query).set(header);
+  const client = createAnonymousClient(server.url);
+  const request = client[operation.method](url).query(query).set(header);
   if (user) request.auth(user.token, { type: 'bearer' });
   if (body === undefined) return request;
   if (operation.contentType === 'application/json' || typeof body === 'string') {

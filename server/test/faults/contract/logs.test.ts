@@ -2,11 +2,11 @@ import { expect, it } from 'vitest';
 import { buildPing, createOnlineSeller } from '../../factories/sellers.js';
 import { connectSocket } from '../../sockets.js';
 import { dependencies } from '../../testServer.js';
+import { startOutage } from '../support/outage.js';
 import { waitForOutput } from '../support/serverProcess.js';
 import { sendRequest, server } from './contractServer.js';
 import { OPERATIONS } from './operations.js';
 import { createValidInput } from './validInputs/index.js';
-import { startOutage } from '../support/outage.js';
 
 const SENSITIVE_KEY =
   /^(token|secret|flowId|codeVerifier|.*password|cpf|email|phone|street|lat|lng)$/i;
@@ -48,21 +48,15 @@ async function runWithFailingWrites(operation) {
   await alterTables('drop constraint always_fails');
 }
 
-it(
-  'logs no token, password, CPF, contact or position, whether requests succeed or fail',
-  { timeout: 180_000 },
-  async () => {
-    const { inputs, sendAll } = await prepareTraffic();
+it('logs no token, password, CPF, contact or position, whether requests succeed or fail', async () => {
+  const { inputs, sendAll } = await prepareTraffic();
 
-    await runWithFailingWrites(sendAll);
-    await sendAll();
-    await waitForOutput(server, /SMTP failure/);
-    await startOutage(server);
-    await sendAll();
-    await server.stop('SIGTERM');
+  await runWithFailingWrites(sendAll);
+  await sendAll();
+  await waitForOutput(server, /SMTP failure/);
+  await startOutage(server);
+  await sendAll();
+  await server.stop('SIGTERM');
 
-    expect(listSensitiveValues(inputs).filter((value) => server.output.includes(value))).toEqual(
-      [],
-    );
-  },
-);
+  expect(listSensitiveValues(inputs).filter((value) => server.output.includes(value))).toEqual([]);
+});
