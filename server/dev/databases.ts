@@ -30,13 +30,17 @@ export async function runMaintenanceQuery(
   }
 }
 
-export async function createTemporaryDatabase(
+export async function copyTemplateDatabase(
+  name: string,
   templateName = 'template0',
-): Promise<TemporaryDatabase> {
+): Promise<void> {
+  const [database, template] = [name, templateName].map(pg.escapeIdentifier);
+  await runMaintenanceQuery(`create database ${database} encoding 'UTF8' template ${template}`);
+}
+
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `botija_test_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceQuery(
-    `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
-  );
+  await copyTemplateDatabase(name, templateName);
   return {
     name,
     url: buildDatabaseUrl(name),

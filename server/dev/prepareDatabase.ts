@@ -2,7 +2,11 @@ import pg from 'pg';
 import { describeError } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { loadBundledIndex } from '../src/modules/geocoding/loadBundledIndex.js';
-import { DEVELOPMENT_DATABASE_URL, runMaintenanceQuery } from './databases.js';
+import {
+  copyTemplateDatabase,
+  DEVELOPMENT_DATABASE_URL,
+  runMaintenanceQuery,
+} from './databases.js';
 
 /** Creates the development database if it is missing, and brings it up to date. */
 async function prepareDatabase(): Promise<void> {
@@ -10,11 +14,7 @@ async function prepareDatabase(): Promise<void> {
   const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
     databaseName,
   ]).catch(throwConnectionError);
-  if (rowCount === 0) {
-    await runMaintenanceQuery(
-      `create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template template0`,
-    );
-  }
+  if (rowCount === 0) await copyTemplateDatabase(databaseName);
 
   await migrateDatabase(DEVELOPMENT_DATABASE_URL);
   await loadBundledIndex(DEVELOPMENT_DATABASE_URL);

@@ -1,5 +1,5 @@
-import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
+import { openSocket } from '../dev/openSocket.js';
 import { dependencies, serverUrl } from './testServer.js';
 
 /** Rejects with the handshake's error. The socket is closed when the test ends. */
@@ -7,17 +7,9 @@ export async function connectSocket({ token }, url = serverUrl) {
   // Otherwise the socket could receive an event of the test's setup.
   await dependencies.realtime.flushEvents();
 
-  const socket = io(url, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnection: false,
-    forceNew: true,
-  });
+  const socket = await openSocket(url, token);
   onTestFinished(() => {
     socket.close();
-  });
-  await new Promise((resolve, reject) => {
-    socket.once('connect', resolve).once('connect_error', reject);
   });
   return socket;
 }

@@ -2,6 +2,7 @@ import { getOnlyRow } from '../../src/db/queries.js';
 import type { AddressSnapshot, OrderRow } from '../../src/db/schema/orders.js';
 import { getPeriod, getPeriodStart } from '../../src/modules/billing/periods.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/time.js';
+import { selectItem } from '../selectItem.js';
 import { COMMENTS_BY_STARS } from './data/comments.js';
 import type { SeededBuyer, SeededSeller } from './seedUsers.js';
 
@@ -84,14 +85,14 @@ export function buildSellerHistory(
     // Differences of a rounded running total are whole stars whose mean is `averageStars`.
     const stars = Math.round(averageStars * (index + 1)) - Math.round(averageStars * index);
     // The offset starts each seller's reviews at a different comment.
-    const comment = getCyclicElement(COMMENTS_BY_STARS[stars] ?? [null], index + deliveryCount);
+    const comment = selectItem(COMMENTS_BY_STARS[stars] ?? [null], index + deliveryCount);
     return {
       buyer,
       seller,
-      address: getCyclicElement(buyer.addresses, index),
+      address: selectItem(buyer.addresses, index),
       createdAt: addMilliseconds(endTime, -ageMs),
       status: 'delivered',
-      paymentMethod: getCyclicElement(['pix', 'cash', 'pix', 'card'] as const, index),
+      paymentMethod: selectItem(['pix', 'cash', 'pix', 'card'] as const, index),
       waterQty: index % 3,
       rating: { stars, comment },
     };
@@ -100,10 +101,4 @@ export function buildSellerHistory(
 
 function getPreviousMonthEnd(time: Date): Date {
   return addMilliseconds(getPeriodStart(getPeriod(time)), -1);
-}
-
-function getCyclicElement<Element>(elements: readonly Element[], index: number): Element {
-  const element = elements[index % elements.length];
-  if (element === undefined) throw new Error('elements is empty');
-  return element;
 }

@@ -94,8 +94,9 @@ function buildOutcome({ status, createdAt, buyer }: PastOrder): Outcome {
     pickedUpAt: addMinutes(3),
     endedAt: addMinutes(11),
   };
-  if (status === 'cancelled')
+  if (status === 'cancelled') {
     return { ...times, cancelledBy: 'seller', cancelReason: 'vehicle_problem' };
+  }
   return {
     ...times,
     deliveredAt: times.endedAt,

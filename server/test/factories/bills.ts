@@ -7,7 +7,6 @@ import { runBillingCycle } from '../../src/modules/billing/runBillingCycle.js';
 import { anonymousClient, clock, db, dependencies, setClock } from '../testServer.js';
 import { createDeliveredOrder } from './orders.js';
 import { createCatalogItem, createOnlineSeller, updateSellerProfile } from './sellers.js';
-import { BUYER_POSITION } from './users.js';
 
 /** `seller` must be online. */
 export async function deliverOrderAt(isoTime: string, seller, priceCents = 200_000) {
@@ -62,8 +61,4 @@ export function callPixWebhook(transfers, secret = dependencies.config.PIX_WEBHO
 export async function listBillNotifications(seller) {
   const response = await seller.client.get('/notifications').expect(200);
   return response.body.items.filter((notification) => notification.type === 'bill').toReversed();
-}
-
-export function setSellerOnline(seller) {
-  return seller.client.put('/sellers/me/availability').send({ online: true, ...BUYER_POSITION });
 }

@@ -53,6 +53,11 @@ export function addPasskey(user, code) {
   return user.client.post('/me/passkeys').send({ code, codeVerifier: CODE_VERIFIER });
 }
 
+export async function createPasskey(user, authenticator = createAuthenticator()) {
+  const code = await obtainCode(startAddFlow(user), authenticator);
+  return (await addPasskey(user, code).expect(200)).body;
+}
+
 export async function listPasskeys(user) {
   return (await user.client.get('/me/passkeys').expect(200)).body.items;
 }

@@ -63,6 +63,14 @@ export async function createOnlineSeller({ distanceKm = 1, ...fields } = {}) {
   return seller;
 }
 
+export function setSellerOnline(seller) {
+  return seller.client.put('/sellers/me/availability').send({ online: true, ...BUYER_POSITION });
+}
+
+export async function listCatalog(seller) {
+  return (await seller.client.get('/catalog').expect(200)).body.items;
+}
+
 export async function getStock(item) {
   const [row] = await db.select().from(catalogItems).where(eq(catalogItems.id, item.id));
   return row.stock;

@@ -5,8 +5,9 @@ import { runInTransaction } from '../../src/db/transaction.js';
 import { createUser } from '../../src/modules/accounts/users.js';
 import { hashSha256 } from '../../src/utils/hash.js';
 import { createClient, db, dependencies } from '../testServer.js';
+import { ADDRESS } from './addresses.js';
 
-export const BUYER_POSITION = { lat: -30.0335, lng: -51.2105 };
+export const BUYER_POSITION = { lat: ADDRESS.lat, lng: ADDRESS.lng };
 
 // Later than any time to which a test advances the clock.
 const SESSION_EXPIRY = new Date('2100-01-01');
@@ -35,17 +36,7 @@ export async function createBuyer(fields = {}) {
   const buyer = await createBuyerWithoutAddress(fields);
   const [address] = await db
     .insert(addresses)
-    .values({
-      ...BUYER_POSITION,
-      userId: buyer.id,
-      label: 'Casa',
-      street: 'Rua Felipe Camarão',
-      number: '410',
-      district: 'Bom Fim',
-      city: 'Porto Alegre',
-      state: 'RS',
-      isDefault: true,
-    })
+    .values({ ...ADDRESS, userId: buyer.id, isDefault: true })
     .returning();
   return { ...buyer, address };
 }

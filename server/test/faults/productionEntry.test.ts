@@ -37,8 +37,9 @@ beforeAll(async () => {
     '--outDir',
     join(releaseDirectory, 'dist'),
   ]);
-  for (const name of RELEASE_FILES)
+  for (const name of RELEASE_FILES) {
     await cp(name, join(releaseDirectory, name), { recursive: true });
+  }
   await cp('.env.example', join(releaseDirectory, '.env'));
   await symlink(resolve('node_modules'), join(releaseDirectory, 'node_modules'), 'junction');
   await runNode(['dist/cli/migrate.js'], {

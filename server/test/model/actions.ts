@@ -4,8 +4,8 @@ import { expect } from 'vitest';
 import { runBillingCycle } from '../../src/modules/billing/runBillingCycle.js';
 import { expirePendingOrders } from '../../src/modules/orders/expirePendingOrders.js';
 import { deliverOrder, placeOrder } from '../factories/orders.js';
-import { getPositionAtDistance } from '../factories/sellers.js';
-import { advanceClock, clock, dependencies } from '../testServer.js';
+import { getPositionAtDistance, sendPing } from '../factories/sellers.js';
+import { advanceClock, dependencies } from '../testServer.js';
 import { recordAcceptance, recordCancellation, recordDelivery } from './model.js';
 
 /** Returns the response's body, or null for a business refusal. Any other status fails the test. */
@@ -60,12 +60,9 @@ export async function setAvailability(_model, { seller }, { online }) {
 /** Every seller also sends a ping, or a long duration would end all ordering. */
 export async function advanceClockAndRunJobs(model, _target, { durationMs }) {
   advanceClock(durationMs);
-  const ping = { ...getPositionAtDistance(1), at: clock.getNow() };
   await Promise.all([
     expirePendingOrders(dependencies),
     runBillingCycle(dependencies),
-    ...model.sellers.map(({ client }) =>
-      client.post('/sellers/me/location').send(ping).expect(200),
-    ),
+    ...model.sellers.map((seller) => sendPing(seller).expect(200)),
   ]);
 }

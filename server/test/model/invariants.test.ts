@@ -1,16 +1,17 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { bills } from '../../src/db/schema/bills.js';
+import { listCatalog } from '../factories/sellers.js';
 import { db, setClock } from '../testServer.js';
 import { calculateFeeCentsByPeriod, createModel } from './model.js';
-import { getCatalog, runStep, stepArbitrary } from './steps.js';
+import { runStep, stepArbitrary } from './steps.js';
 
 const SEED = 20_270_320;
 const SEQUENCE_COUNT = 10;
 const MAX_STEP_COUNT = 80;
 
 async function assertStockMatchesModel(model, seller) {
-  for (const item of await getCatalog(seller)) {
+  for (const item of await listCatalog(seller)) {
     expect(item.stock).toBe(model.stockByItemId[item.id]);
     expect(item.stock).toBeGreaterThanOrEqual(0);
   }
@@ -45,20 +46,17 @@ async function checkSequence(steps) {
   for (const seller of model.sellers) await assertBillsMatchDeliveries(model, seller);
 }
 
-it(
-  'keeps stock, active orders and bills consistent through random concurrent actions',
-  async () => {
-    const sequenceArbitrary = fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' });
+it('keeps stock, active orders and bills consistent through random concurrent actions', async () => {
+  const sequenceArbitrary = fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' });
 
-    await fc.assert(fc.asyncProperty(sequenceArbitrary, checkSequence), {
-      seed: SEED,
-      numRuns: SEQUENCE_COUNT,
-      unbiased: true,
-      // The interleaving of concurrent requests varies between runs, so shrinking is unreliable.
-      endOnFailure: true,
-    });
+  await fc.assert(fc.asyncProperty(sequenceArbitrary, checkSequence), {
+    seed: SEED,
+    numRuns: SEQUENCE_COUNT,
+    unbiased: true,
+    // The interleaving of concurrent requests varies between runs, so shrinking is unreliable.
+    endOnFailure: true,
+  });
 
-    // Sequences that never reach a closed bill would satisfy the invariants trivially.
-    expect(await db.$count(bills)).toBeGreaterThan(0);
-  },
-);
+  // Sequences that never reach a closed bill would satisfy the invariants trivially.
+  expect(await db.$count(bills)).toBeGreaterThan(0);
+});

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { listOpenOrders } from '../../src/modules/orders/openOrders.js';
 import { DAY_MS, MINUTE_MS } from '../../src/utils/time.js';
+import { listCatalog } from '../factories/sellers.js';
 import { dependencies } from '../testServer.js';
 import * as actions from './actions.js';
 
@@ -11,8 +12,15 @@ const ORDER_ACTIONS = [
   actions.cancelOrder,
 ];
 
+// 60 is a multiple of every small target count, so `index % targets.length` is uniform.
+const indexArbitrary = fc.nat(59);
+
 function defineCommand(weight: number, action, parameters = {}) {
-  const arbitrary = fc.record({ action: fc.constant(action), index: fc.nat(59), ...parameters });
+  const arbitrary = fc.record({
+    action: fc.constant(action),
+    index: indexArbitrary,
+    ...parameters,
+  });
   return { weight, arbitrary };
 }
 
@@ -40,7 +48,7 @@ const commandArbitrary = fc.oneof(
 export const stepArbitrary = fc.array(commandArbitrary, { minLength: 1, maxLength: 4 });
 
 export async function runStep(model, commands) {
-  const catalogs = await Promise.all(model.sellers.map(getCatalog));
+  const catalogs = await Promise.all(model.sellers.map(listCatalog));
   const placementTargets = model.buyers.flatMap((buyer) =>
     model.sellers.map((seller, index) => ({ buyer, seller, catalog: catalogs[index] })),
   );
@@ -52,11 +60,6 @@ export async function runStep(model, commands) {
       if (targets.length > 0) await action(model, targets[index % targets.length], parameters);
     }),
   );
-}
-
-export async function getCatalog(seller) {
-  const response = await seller.client.get('/catalog').expect(200);
-  return response.body.items;
 }
 
 async function listOrderTargets(model) {

@@ -7,7 +7,7 @@ import {
   deliverOrder,
   getOrder,
 } from '../../../test/factories/orders.js';
-import { addPasskey, obtainCode, startAddFlow } from '../../../test/factories/passkeys.js';
+import { createPasskey, startAddFlow } from '../../../test/factories/passkeys.js';
 import { createPhoto } from '../../../test/factories/photos.js';
 import { createOnlineSeller, updateSellerProfile } from '../../../test/factories/sellers.js';
 import { createBuyer, createReviewer } from '../../../test/factories/users.js';
@@ -192,7 +192,7 @@ it("removes a seller's store", async () => {
 
 it('removes passkeys and reset codes', async () => {
   const user = await createBuyer();
-  await addPasskey(user, await obtainCode(startAddFlow(user))).expect(200);
+  await createPasskey(user);
   await anonymousClient
     .post('/auth/password-reset/request')
     .send({ email: user.email })

@@ -6,11 +6,9 @@ import {
   signIn,
 } from '../../../test/factories/accounts.js';
 import {
-  addPasskey,
+  createPasskey,
   createPasskeyUser,
   listPasskeys,
-  obtainCode,
-  startAddFlow,
 } from '../../../test/factories/passkeys.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import {
@@ -120,7 +118,7 @@ describe('confirming a code', () => {
 
   it("removes the user's passkeys", async () => {
     const user = await createUserWithResetCode();
-    await addPasskey(user, await obtainCode(startAddFlow(user))).expect(200);
+    await createPasskey(user);
 
     const sessionUser = await getSessionUser(confirmReset(user));
 

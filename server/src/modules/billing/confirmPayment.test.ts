@@ -6,9 +6,8 @@ import {
   createOverdueBill,
   getBill,
   listBills,
-  setSellerOnline,
 } from '../../../test/factories/bills.js';
-import { createApprovedSeller } from '../../../test/factories/sellers.js';
+import { createApprovedSeller, setSellerOnline } from '../../../test/factories/sellers.js';
 import { createReviewer } from '../../../test/factories/users.js';
 import { connectSocket, waitForEvent } from '../../../test/sockets.js';
 import { clock } from '../../../test/testServer.js';

@@ -1,15 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import {
-  buildPixTransfer,
-  callPixWebhook,
-  createClosedBill,
-  createOverdueBill,
-  getBill,
-  listBillNotifications,
-  setSellerOnline,
-} from '../../../test/factories/bills.js';
+import { buildPixTransfer, callPixWebhook, createClosedBill, createOverdueBill, getBill, listBillNotifications } from '../../../test/factories/bills.js';
 import { anonymousClient } from '../../../test/testServer.js';
 import { checkWebhookSecret } from './handlePixWebhook.js';
+import { setSellerOnline } from '../../../test/factories/sellers.js';
 
 describe('a bill of R$60.00', () => {
   it.each([

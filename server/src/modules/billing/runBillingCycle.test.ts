@@ -8,7 +8,6 @@ import {
   getBill,
   listBillNotifications,
   runBillingCycleAt,
-  setSellerOnline,
 } from '../../../test/factories/bills.js';
 import {
   createOnTheWayOrder,
@@ -16,7 +15,7 @@ import {
   deliverOrder,
   getOrder,
 } from '../../../test/factories/orders.js';
-import { createOnlineSeller } from '../../../test/factories/sellers.js';
+import { createOnlineSeller, setSellerOnline } from '../../../test/factories/sellers.js';
 
 const APRIL_1 = '2027-04-01T00:00-03:00';
 const APRIL_10 = '2027-04-10T00:00-03:00';

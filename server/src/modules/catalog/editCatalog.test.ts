@@ -6,6 +6,7 @@ import {
   createDraftSeller,
   createOnlineSeller,
   getStock,
+  listCatalog,
 } from '../../../test/factories/sellers.js';
 
 const WATER = {
@@ -18,10 +19,6 @@ const WATER = {
 
 function saveItems(seller, items) {
   return seller.client.put('/catalog').send({ items });
-}
-
-async function listItems(seller) {
-  return (await seller.client.get('/catalog')).body.items;
 }
 
 describe('creating', () => {
@@ -67,7 +64,7 @@ describe('creating', () => {
 
     await runConcurrently(2, () => saveItems(seller, [{ ...WATER, sizeLabel: '20l' }]).expect(200));
 
-    expect(await listItems(seller)).toMatchObject([WATER]);
+    expect(await listCatalog(seller)).toMatchObject([WATER]);
   });
 
   it('refuses the 101st item', async () => {
@@ -85,7 +82,7 @@ describe('creating', () => {
 
     await Promise.all(batches.map((items) => saveItems(seller, items)));
 
-    expect(await listItems(seller)).toHaveLength(100);
+    expect(await listCatalog(seller)).toHaveLength(100);
   });
 });
 
@@ -95,7 +92,7 @@ describe('updating', () => {
 
     await saveItems(seller, [{ ...seller.item, version: 1, priceCents: 9900, active: false }]);
 
-    expect(await listItems(seller)).toMatchObject([
+    expect(await listCatalog(seller)).toMatchObject([
       { version: 2, priceCents: 9900, active: false },
     ]);
   });
@@ -141,7 +138,7 @@ describe('updating', () => {
 
     await saveItems(seller, [WATER, { ...seller.item, version: 7 }]);
 
-    expect(await listItems(seller)).toMatchObject([{ id: seller.item.id }]);
+    expect(await listCatalog(seller)).toMatchObject([{ id: seller.item.id }]);
   });
 
   it("does not find another seller's item", async () => {
@@ -165,7 +162,7 @@ describe('sort order', () => {
   it('keeps an edited item at its index', async () => {
     const seller = await createDraftSeller();
     await saveItems(seller, [WATER, WATER]);
-    const [firstItem, secondItem] = await listItems(seller);
+    const [firstItem, secondItem] = await listCatalog(seller);
 
     const { body } = await saveItems(seller, [{ ...firstItem, name: 'Zeta', priceCents: 9000 }]);
 

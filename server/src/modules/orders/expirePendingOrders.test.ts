@@ -8,7 +8,7 @@ import {
 } from '../../../test/factories/orders.js';
 import {
   createOnlineSeller,
-  getPositionAtDistance,
+  setSellerOnline,
   updateSellerProfile,
 } from '../../../test/factories/sellers.js';
 import { createBuyer } from '../../../test/factories/users.js';
@@ -40,7 +40,7 @@ beforeEach(async () => {
   seller = await createOnlineSeller({ priceCents: 9_500 });
 });
 
-it('expires a cash order that is ignored for 60 seconds, and notifies the buyer', async () => {
+it('expires a cash order that is ignored for 60 seconds', async () => {
   const order = await createPendingOrder({
     seller,
     buyer,
@@ -52,6 +52,11 @@ it('expires a cash order that is ignored for 60 seconds, and notifies the buyer'
   await expirePendingOrders(dependencies);
 
   expect((await getOrder(buyer, order)).status).toBe('expired');
+});
+
+it('notifies the buyer of the expiry', async () => {
+  await ignoreOffers(1);
+
   expect(await listNotificationKinds(buyer)).toEqual(['order_expired']);
 });
 
@@ -137,9 +142,7 @@ describe('consecutive expired offers', () => {
 
   it('are counted from zero after the seller was taken offline', async () => {
     await ignoreOffers(3);
-    await seller.client
-      .put('/sellers/me/availability')
-      .send({ online: true, ...getPositionAtDistance(1) });
+    await setSellerOnline(seller);
 
     await ignoreOffers(2);
 

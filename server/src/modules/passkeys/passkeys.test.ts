@@ -1,23 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
 import { createPasswordUser } from '../../../test/factories/accounts.js';
-import {
-  addPasskey,
-  createPasskeyUser,
-  exchangeCode,
-  listPasskeys,
-  obtainCode,
-  openPage,
-  startAddFlow,
-  startSignInFlow,
-} from '../../../test/factories/passkeys.js';
+import { addPasskey, createPasskey, createPasskeyUser, exchangeCode, listPasskeys, obtainCode, openPage, startAddFlow, startSignInFlow } from '../../../test/factories/passkeys.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { setClock } from '../../../test/testServer.js';
-
-async function createPasskey(user, authenticator = createAuthenticator()) {
-  const code = await obtainCode(startAddFlow(user), authenticator);
-  return (await addPasskey(user, code).expect(200)).body;
-}
 
 function removePasskey(user, passkey) {
   return user.client.delete(`/me/passkeys/${passkey.id}`);

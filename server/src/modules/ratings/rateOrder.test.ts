@@ -33,13 +33,18 @@ it('offers a rating for a delivered order', async () => {
   expect(await getOrder(buyer, order)).toMatchObject({ canRate: true, rating: null });
 });
 
-it("updates the seller's average and does not offer a rating again", async () => {
+it("updates the seller's average", async () => {
   await updateSellerProfile(seller, { ratingAvg: 5, ratingCount: 3 });
 
   await sendRating({ stars: 4 });
 
+  expect((await getOrder(buyer, order)).seller).toMatchObject({ ratingAvg: 4.75, ratingCount: 4 });
+});
+
+it('does not offer a rating again', async () => {
+  await sendRating({ stars: 4 });
+
   expect(await getOrder(buyer, order)).toMatchObject({
-    seller: { ratingAvg: 4.75, ratingCount: 4 },
     rating: { stars: 4, comment: null },
     canRate: false,
   });

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createAcceptedOrder, getOrder } from '../../../test/factories/orders.js';
 import { createOnlineSeller, getSellerRow } from '../../../test/factories/sellers.js';
+import { listNotificationKinds } from '../../../test/notifications.js';
 import { advanceClock, clock, db, dependencies } from '../../../test/testServer.js';
 import { sellerProfiles } from '../../db/schema/sellers.js';
 import { MINUTE_MS } from '../../utils/time.js';
@@ -45,8 +46,7 @@ it('notifies the seller once when two instances run the job', async () => {
     markSilentSellersOffline(dependencies),
   ]);
 
-  const { body } = await seller.client.get('/notifications');
-  expect(body.items).toMatchObject([{ kind: 'offline_no_signal' }]);
+  expect(await listNotificationKinds(seller)).toEqual(['offline_no_signal']);
 });
 
 it("leaves a silent seller's active order unchanged", async () => {

@@ -22,8 +22,9 @@ export const ROLES = openApi.components.schemas.Role.enum;
 
 /** Follows references and unions, and omits `null`. */
 export function listAlternatives(schema) {
-  if (schema.$ref)
+  if (schema.$ref) {
     return listAlternatives(openApi.components.schemas[schema.$ref.split('/').at(-1)]);
+  }
 
   const members = schema.anyOf ?? schema.oneOf;
   if (members) return members.flatMap(listAlternatives);

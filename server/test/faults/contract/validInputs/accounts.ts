@@ -12,9 +12,9 @@ import {
 } from '../../../factories/accounts.js';
 import {
   CODE_VERIFIER,
+  createPasskey,
   createPasskeyUser,
   FLOW_REQUEST,
-  addPasskey,
   obtainCode,
   openPage,
   startAddFlow,
@@ -82,7 +82,7 @@ export const ACCOUNT_INPUTS = {
   'GET /me/passkeys': createBuyerInput,
   async 'DELETE /me/passkeys/{id}'() {
     const user = await createPasswordUser({ email: generateEmail() });
-    const { body: passkey } = await addPasskey(user, await obtainCode(startAddFlow(user)));
+    const passkey = await createPasskey(user);
     return { user, path: { id: passkey.id } };
   },
 
