@@ -1,8 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { buildPixTransfer, callPixWebhook, createClosedBill, createOverdueBill, getBill, listBillNotifications } from '../../../test/factories/bills.js';
+import {
+  buildPixTransfer,
+  callPixWebhook,
+  createClosedBill,
+  createOverdueBill,
+  getBill,
+  listBillNotifications,
+} from '../../../test/factories/bills.js';
+import { setSellerOnline } from '../../../test/factories/sellers.js';
 import { anonymousClient } from '../../../test/testServer.js';
 import { checkWebhookSecret } from './handlePixWebhook.js';
-import { setSellerOnline } from '../../../test/factories/sellers.js';
 
 describe('a bill of R$60.00', () => {
   it.each([
@@ -45,6 +52,40 @@ describe('a bill of R$60.00', () => {
       { kind: 'bill_closed' },
       { kind: 'bill_paid' },
     ]);
+  });
+});
+
+describe('a refund', () => {
+  async function payAndRefund(bill, status) {
+    const transfer = buildPixTransfer(bill, '60.00');
+    await callPixWebhook([transfer]);
+    await callPixWebhook([{ ...transfer, devolucoes: [{ valor: '10.00', status }] }]).expect(200);
+    return transfer;
+  }
+
+  it('reopens the bill when it is completed', async () => {
+    const bill = await createClosedBill();
+
+    await payAndRefund(bill, 'DEVOLVIDO');
+
+    expect(await getBill(bill)).toMatchObject({ status: 'closed', paidCents: 5000 });
+  });
+
+  it('leaves the bill paid while it is in progress', async () => {
+    const bill = await createClosedBill();
+
+    await payAndRefund(bill, 'EM_PROCESSAMENTO');
+
+    expect((await getBill(bill)).status).toBe('paid');
+  });
+
+  it('is not undone by a late repetition of its transfer', async () => {
+    const bill = await createClosedBill();
+    const transfer = await payAndRefund(bill, 'DEVOLVIDO');
+
+    await callPixWebhook([transfer]);
+
+    expect((await getBill(bill)).paidCents).toBe(5000);
   });
 });
 
