@@ -5,7 +5,13 @@ import { createUser, lockUser } from '../accounts/users.js';
 import type { Session } from '../auth/schemas.js';
 import { createSession, type AuthenticatedUser } from '../auth/sessions.js';
 import { consumeCode } from './flows.js';
-import { getPasskey, recordPasskeyUse, savePasskey } from './passkeys.js';
+import {
+  assertBelowPasskeyLimit,
+  getPasskey,
+  listPasskeys,
+  recordPasskeyUse,
+  savePasskey,
+} from './passkeys.js';
 import type { ExchangeCodeInput, Passkey } from './schemas.js';
 
 export function exchangeCodeForSession(
@@ -43,6 +49,8 @@ export function exchangeCodeForPasskey(
     if (sessionId !== user.sessionId) {
       throw new ApiError('INVALID_PASSKEY_CODE', 'code was not issued to this session');
     }
+    // Other flows may have added passkeys since this one started.
+    assertBelowPasskeyLimit(await listPasskeys(transaction, user.id));
     return savePasskey(transaction, user.id, credential);
   });
 }

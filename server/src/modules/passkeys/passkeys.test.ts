@@ -1,7 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
+import { countOutcomes, runConcurrently } from '../../../test/concurrency.js';
 import { createPasswordUser } from '../../../test/factories/accounts.js';
-import { addPasskey, createPasskey, createPasskeyUser, exchangeCode, listPasskeys, obtainCode, openPage, startAddFlow, startSignInFlow } from '../../../test/factories/passkeys.js';
+import {
+  addPasskey,
+  createPasskey,
+  createPasskeyUser,
+  exchangeCode,
+  listPasskeys,
+  obtainCode,
+  openPage,
+  startAddFlow,
+  startSignInFlow,
+} from '../../../test/factories/passkeys.js';
 import { createBuyer } from '../../../test/factories/users.js';
 import { setClock } from '../../../test/testServer.js';
 
@@ -51,6 +62,26 @@ describe('adding', () => {
     const response = await exchangeCode(code);
 
     expect(response.body.code).toBe('INVALID_PASSKEY_CODE');
+  });
+});
+
+describe('the limit of 10 passkeys', () => {
+  it('refuses the 11th before the ceremony', async () => {
+    const user = await createBuyer();
+    await runConcurrently(10, () => createPasskey(user));
+
+    const response = await startAddFlow(user);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'PASSKEY_LIMIT_REACHED' } });
+  });
+
+  it('refuses one of 11 concurrent exchanges', async () => {
+    const user = await createBuyer();
+    const codes = await runConcurrently(11, () => obtainCode(startAddFlow(user)));
+
+    const responses = await Promise.all(codes.map((code) => addPasskey(user, code)));
+
+    expect(countOutcomes(responses)).toEqual({ OK: 10, PASSKEY_LIMIT_REACHED: 1 });
   });
 });
 

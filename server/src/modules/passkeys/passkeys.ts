@@ -5,6 +5,8 @@ import type { Dependencies, ServiceContext } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { lockUser } from '../accounts/users.js';
 
+const MAX_PASSKEY_COUNT = 10;
+
 type PasskeyRow = typeof passkeys.$inferSelect;
 
 export function listPasskeys({ db }: ServiceContext, userId: string): Promise<PasskeyRow[]> {
@@ -17,6 +19,12 @@ export async function getPasskey(
 ): Promise<PasskeyRow> {
   const [passkey] = await db.select().from(passkeys).where(eq(passkeys.credentialId, credentialId));
   return passkey ?? throwUnknownPasskey();
+}
+
+export function assertBelowPasskeyLimit(existingPasskeys: PasskeyRow[]): void {
+  if (existingPasskeys.length >= MAX_PASSKEY_COUNT) {
+    throw new ApiError('PASSKEY_LIMIT_REACHED', `The limit is ${MAX_PASSKEY_COUNT} passkeys`);
+  }
 }
 
 export async function savePasskey(

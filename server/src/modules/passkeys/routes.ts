@@ -43,7 +43,7 @@ export const passkeyRoutes = [
     roles: ALL_ROLES,
     input: { body: flowRequestSchema },
     response: flowSchema,
-    errorCodes: ['RATE_LIMITED'],
+    errorCodes: ['PASSKEY_LIMIT_REACHED', 'RATE_LIMITED'],
     handler: (dependencies, { user, body }) => startAddPasskeyFlow(dependencies, user, body),
   }),
   defineRoute({
@@ -53,7 +53,7 @@ export const passkeyRoutes = [
     roles: ALL_ROLES,
     input: { body: exchangeCodeSchema },
     response: passkeySchema,
-    errorCodes: ['INVALID_PASSKEY_CODE', 'INVALID_PASSKEY'],
+    errorCodes: ['INVALID_PASSKEY_CODE', 'INVALID_PASSKEY', 'PASSKEY_LIMIT_REACHED'],
     handler: (dependencies, { user, body }) => exchangeCodeForPasskey(dependencies, user, body),
   }),
   defineRoute({

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors.js';
 import { findUserByEmail, getUser } from '../accounts/users.js';
 import type { AuthenticatedUser } from '../auth/sessions.js';
 import { createFlow } from './flows.js';
-import { listPasskeys } from './passkeys.js';
+import { assertBelowPasskeyLimit, listPasskeys } from './passkeys.js';
 import type { FlowRequest, PasskeyFlow, SignInFlowInput, SignUpFlowInput } from './schemas.js';
 import { createAuthenticationOptions, createRegistrationOptions } from './webAuthn.js';
 
@@ -45,6 +45,8 @@ export async function startAddPasskeyFlow(
   await dependencies.rateLimiters.passkeyFlow.consumeAttempt(userId);
   const user = await getUser(dependencies, userId);
   const existingPasskeys = await listPasskeys(dependencies, userId);
+  assertBelowPasskeyLimit(existingPasskeys);
+
   const options = await createRegistrationOptions(dependencies.config, user, existingPasskeys);
   return createFlow(dependencies, { ...request, sessionId, ceremony: { intent: 'add', options } });
 }

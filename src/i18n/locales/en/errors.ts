@@ -11,6 +11,7 @@ export const errors = {
   WRONG_PASSWORD: "That isn't your current password.",
   PASSWORD_RESET_DISABLED: 'Talk to us to get back into your account.',
   LAST_SIGN_IN_METHOD: 'This is your only way to sign in. Add a password or another passkey first.',
+  PASSKEY_LIMIT_REACHED: 'You can have up to 10 passkeys. Remove one to add another.',
   NAME_LOCKED: "Your name matches your verified document and can't be changed here.",
   ALREADY_SUBMITTED: 'Your registration has already been sent.',
   BILL_ALREADY_PAID: 'This bill is already paid.',

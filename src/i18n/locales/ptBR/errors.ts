@@ -14,6 +14,7 @@ export const errors: typeof english = {
   PASSWORD_RESET_DISABLED: 'Fale com a gente para recuperar sua conta.',
   LAST_SIGN_IN_METHOD:
     'Esta é sua única forma de entrar. Antes, crie uma senha ou outra chave de acesso.',
+  PASSKEY_LIMIT_REACHED: 'Dá para ter até 10 chaves de acesso. Remova uma para adicionar outra.',
   NAME_LOCKED: 'Seu nome confere com o documento verificado e não pode ser alterado aqui.',
   ALREADY_SUBMITTED: 'Seu cadastro já foi enviado.',
   BILL_ALREADY_PAID: 'Esta fatura já está paga.',
