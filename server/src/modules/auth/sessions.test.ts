@@ -48,6 +48,17 @@ it("disconnects an expired session's socket", async () => {
   expect(await disconnectReason).toBe('io server disconnect');
 });
 
+it('revokes only the session that expires first at the 21st sign-in', async () => {
+  const firstSession = await createPasswordUser();
+  advanceClock(DAY_MS);
+
+  for (let index = 0; index < 20; index++) await signIn().expect(200);
+
+  const tokenHashes = (await db.select().from(sessions)).map((session) => session.tokenHash);
+  expect(tokenHashes).toHaveLength(20);
+  expect(tokenHashes).not.toContain(hashSha256(firstSession.token));
+});
+
 describe('a revocation that the instance missed', () => {
   it("disconnects the session's socket at the next check", async () => {
     const disconnectReason = waitForEvent(await connectSocket(await createBuyer()), 'disconnect');

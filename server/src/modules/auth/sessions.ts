@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/queries.js';
 import { sessions, users, type Role, type UserRow } from '../../db/schema/users.js';
 import type { ServiceContext } from '../../dependencies.js';
@@ -11,6 +11,7 @@ import type { Session } from './schemas.js';
 
 const REMEMBERED_SESSION_MS = 30 * DAY_MS;
 const UNREMEMBERED_SESSION_MS = DAY_MS;
+const MAX_SESSION_COUNT = 20;
 
 export interface AuthenticatedUser {
   id: string;
@@ -19,17 +20,30 @@ export interface AuthenticatedUser {
 }
 
 export async function createSession(
-  { db, clock }: ServiceContext,
+  context: ServiceContext,
   user: UserRow,
   rememberMe: boolean,
 ): Promise<Session> {
   if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `userId=${user.id} is suspended`);
+  await revokeExcessSessions(context, user.id);
 
+  const { db, clock } = context;
   const token = generateToken();
   const durationMs = rememberMe ? REMEMBERED_SESSION_MS : UNREMEMBERED_SESSION_MS;
   const expiresAt = addMilliseconds(clock.getNow(), durationMs);
   await db.insert(sessions).values({ userId: user.id, tokenHash: hashSha256(token), expiresAt });
   return { token, expiresAt, user: presentUser(user) };
+}
+
+/** Revokes the sessions that expire first, until one more stays within MAX_SESSION_COUNT. */
+async function revokeExcessSessions(context: ServiceContext, userId: string): Promise<void> {
+  const excessSessions = context.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_SESSION_COUNT - 1);
+  await revokeSessions(context, inArray(sessions.id, excessSessions));
 }
 
 const getSessionUserQuery = definePreparedQuery((db) =>
