@@ -59,6 +59,20 @@ it('shows an offer that arrived while the socket was disconnected', async () => 
   expect(await screen.findByText('New order')).toBeOnTheScreen();
 });
 
+it('shows an offer that a response in flight lacks when the socket first connects', async () => {
+  let sendResponse;
+  const staleResponse = new Promise((resolve) => (sendResponse = resolve));
+  const ordersRoute = mockRoute('GET /orders', () => staleResponse);
+  await renderScreen('Notifications', { user: buildSellerUser() });
+  await waitFor(() => expect(ordersRoute).toHaveBeenCalled());
+  mockOpenOrders([buildOrder()]);
+
+  act(() => emitServerEvent('connect'));
+  sendResponse({ items: [] });
+
+  expect(await screen.findByText('New order')).toBeOnTheScreen();
+});
+
 it("removes an offer at its deadline on the server's clock, without an expiry event", async () => {
   const times = { createdAt: '2001-01-01T12:00:00Z', expiresAt: '2001-01-01T12:01:00Z' };
   await renderSeller([buildOrder({ ...times, serverTime: times.createdAt })]);
