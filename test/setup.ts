@@ -1,19 +1,7 @@
 // Replaces the libraries whose native side is missing in Jest.
-import { cleanupAsync } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
-// Testing Library's own cleanup waits a tick first, in which a timer can update state outside act.
-afterEach(() => cleanupAsync());
-
-// A sheet sets state from an animation's worklet, which no test can wrap in act.
-jest.mock('react-native-worklets', () => {
-  const worklets = jest.requireActual('react-native-worklets/src/mock');
-  const { act } = jest.requireActual('@testing-library/react-native/pure');
-  return {
-    ...worklets,
-    runOnJS: (callback) => worklets.runOnJS((...args) => act(() => void callback(...args))),
-  };
-});
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -34,10 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 120 }),
-}));
-// FlashList sets state in an animation frame after its first layout, which no test can wrap in act.
-jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
-  useOnListLoad: () => ({ isLoaded: true }),
 }));
 // A sheet warns when its scroll view has no native tag, and Jest's renderer assigns none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
