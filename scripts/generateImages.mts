@@ -40,9 +40,11 @@ async function writeMarkers(): Promise<void> {
     <circle cx="50" cy="50" r="50" fill="#F8602A" opacity=".2"/>
     <circle cx="50" cy="50" r="23" fill="#171A1F" stroke="#FFFFFF" stroke-width="4"/>
     <path d="M50 39l12 11h-3v10h-6v-7h-6v7h-6V50h-3z" fill="#FFFFFF" stroke="#FFFFFF" stroke-linejoin="round"/>`;
+  const dot = `<circle cx="50" cy="50" r="11" fill="#F8602A" stroke="#FFFFFF" stroke-width="4"/>`;
   const markers = [
     { name: 'home', sizeDp: 72, content: home },
     { name: 'seller', sizeDp: 48, content: scooter },
+    { name: 'seller-dot', sizeDp: 44, content: dot },
     { name: 'scooter-right', sizeDp: 76, content: scooter },
     {
       name: 'scooter-left',

@@ -16,6 +16,7 @@ const TILE_SOURCES = {
 const MARKER_SOURCES = {
   home: require('./images/marker-home.png'),
   seller: require('./images/marker-seller.png'),
+  sellerDot: require('./images/marker-seller-dot.png'),
   scooterLeft: require('./images/marker-scooter-left.png'),
   scooterRight: require('./images/marker-scooter-right.png'),
 };

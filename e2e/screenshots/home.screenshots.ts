@@ -8,7 +8,7 @@ import {
   sendPing,
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getButton } from '../support/controls';
+import { getButton, getHeading } from '../support/controls';
 import { delayRequests, failRequests } from '../support/network';
 import { createAcceptedOrder, createOnTheWayOrder, placeOrder } from '../support/orders';
 import { expect, test } from '../support/test';
@@ -44,6 +44,17 @@ function createNeighbourhood() {
     },
   ];
   return Promise.all(sellers.map((fields) => createOnlineSeller(fields)));
+}
+
+/** The golden angle spreads indexes 0 to 49 evenly over the default radius. */
+async function createSpreadSellers(startIndex: number, endIndex: number) {
+  for (let index = startIndex; index < endIndex; index++) {
+    await createOnlineSeller({
+      name: ['Carlos Lima', 'Marta Silveira', 'João Becker'][index % 3],
+      distanceKm: 0.1 + 0.68 * Math.sqrt(index),
+      bearingDegrees: 137.5 * index,
+    });
+  }
 }
 
 function openOptions(page, labelKey: string) {
@@ -115,6 +126,20 @@ test('home: loading, empty, all busy, outdated and error', async ({ openApp }) =
   await getButton(page, 'sellers.widenRadius', { radiusKm: 10 }).click();
   await expect(page.getByText(getText('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'home-error');
+});
+
+test('home: 3 and 50 drivers', async ({ openApp }) => {
+  await createSpreadSellers(0, 3);
+  const page = await openApp(await createBuyer());
+  await expect(getHeading(page, 'home.sellerCount', { count: 3 })).toBeVisible();
+  await captureScreen(page, 'home-3-drivers');
+
+  await createSpreadSellers(3, 50);
+  await page.reload();
+  await expect(getHeading(page, 'home.sellerCount', { count: 50 })).toBeVisible();
+  await captureScreen(page, 'home-50-drivers');
+  await getButton(page, 'home.map.expand').click();
+  await captureScreen(page, 'home-50-drivers-expanded');
 });
 
 test('home: first address', async ({ openApp }) => {

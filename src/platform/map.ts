@@ -5,6 +5,7 @@ import type { Coordinates, Region } from '../utils/geo';
 export const MARKER_IMAGES = {
   home: { source: require('../../assets/markers/home.png'), size: 72 },
   seller: { source: require('../../assets/markers/seller.png'), size: 48 },
+  sellerDot: { source: require('../../assets/markers/seller-dot.png'), size: 44 },
   scooterLeft: { source: require('../../assets/markers/scooter-left.png'), size: 76 },
   scooterRight: { source: require('../../assets/markers/scooter-right.png'), size: 76 },
 } satisfies Record<string, { source: number; size: number }>;

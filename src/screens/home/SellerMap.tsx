@@ -10,13 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
+import { MIN_RADIUS_KM } from '../../features/sellerList/searchRadius';
 import type { MapHandle, MapMarker, MapViewProps } from '../../platform/map';
 import type { NearbySeller } from '../../services/api/schema';
 import { useIsShortScreen } from '../../theme/screenSize';
-import { COVERED_EDGE_HEIGHT, getMapRegion } from './mapRegion';
+import { BUTTON_MARGIN, COVERED_EDGE_HEIGHT, getMapRegion, layOutMarkers } from './mapLayout';
 import type { SellerSearch } from './useSellerSearch';
 
 const VISIBLE_HEIGHTS = { short: 72, regular: 152 };
+/** The server lists no more than this many of the nearest sellers. */
+const MAX_SELLER_COUNT = 50;
 
 export interface SellerMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -27,25 +30,27 @@ export interface SellerMapProps {
 /** The map is locked, so that a drag on it scrolls the list. */
 export function SellerMap({ MapView, search, onSellerPress }: SellerMapProps): ReactNode {
   const { t } = useTranslation();
-  const { address, radiusKm, query, sellers } = search;
+  const { address, sellers } = search;
   const mapRef = useRef<MapHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [layout, setLayout] = useState({ width: useSafeAreaFrame().width, height: 0 });
   const collapsedHeight = VISIBLE_HEIGHTS[useIsShortScreen() ? 'short' : 'regular'];
-  const frame = { width: layout.width, visibleHeight: isExpanded ? layout.width : collapsedHeight };
-  const region = getMapRegion(address, radiusKm, query.data ?? [], frame);
+  const visibleHeight = isExpanded ? layout.width : collapsedHeight;
+  const radiusKm = getShownRadiusKm(search);
+  const viewport = { center: address, radiusKm, width: layout.width, visibleHeight };
+  const region = getMapRegion(viewport);
 
-  // A refresh that only moves pins leaves the camera where it is.
   const fitRegion = useEffectEvent(() => mapRef.current?.moveCamera(region));
-  useEffect(() => fitRegion(), [address, radiusKm, layout, sellers.length]);
+  useEffect(() => fitRegion(), [address, radiusKm, layout]);
 
-  const sellerMarkers = sellers.map((seller): MapMarker => ({
-    id: seller.id,
-    image: 'seller',
-    position: seller,
-    label: t('home.map.sellerPin', { name: seller.name }),
-    onPress: () => onSellerPress(seller),
-  }));
+  const sellerMarkers = layOutMarkers(sellers, viewport).map(
+    ({ seller, ...marker }): MapMarker => ({
+      ...marker,
+      id: seller.id,
+      label: t('home.map.sellerPin', { name: seller.name }),
+      onPress: () => onSellerPress(seller),
+    }),
+  );
   const homeMarker: MapMarker = {
     id: 'home',
     image: 'home',
@@ -56,7 +61,7 @@ export function SellerMap({ MapView, search, onSellerPress }: SellerMapProps): R
   return (
     <View
       style={{
-        height: frame.visibleHeight + 2 * COVERED_EDGE_HEIGHT,
+        height: visibleHeight + 2 * COVERED_EDGE_HEIGHT,
         marginBottom: -COVERED_EDGE_HEIGHT,
       }}
       // A hidden screen can report an empty layout.
@@ -70,7 +75,10 @@ export function SellerMap({ MapView, search, onSellerPress }: SellerMapProps): R
         initialRegion={region}
         markers={[homeMarker, ...sellerMarkers]}
       />
-      <View className="absolute right-4 top-10">
+      <View
+        className="absolute"
+        style={{ top: COVERED_EDGE_HEIGHT + BUTTON_MARGIN, right: BUTTON_MARGIN }}
+      >
         <IconButton
           icon={isExpanded ? 'contract-outline' : 'expand-outline'}
           label={t(isExpanded ? 'home.map.collapse' : 'home.map.expand')}
@@ -79,4 +87,10 @@ export function SellerMap({ MapView, search, onSellerPress }: SellerMapProps): R
       </View>
     </View>
   );
+}
+
+/** A full list can end well inside the search radius, so the map then fits its farthest seller. */
+function getShownRadiusKm({ sellers, radiusKm }: SellerSearch): number {
+  if (sellers.length < MAX_SELLER_COUNT) return radiusKm;
+  return Math.ceil(Math.max(MIN_RADIUS_KM, ...sellers.map(({ distanceKm }) => distanceKm)));
 }
