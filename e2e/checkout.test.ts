@@ -8,7 +8,7 @@ import {
   updateCatalogItem,
 } from './support/checkout';
 import { openTab } from './support/controls';
-import { dropPostResponses } from './support/network';
+import { dropPostResponses, failRequests } from './support/network';
 import { createDeliveredOrder } from './support/orders';
 import { expect, test } from './support/test';
 
@@ -18,6 +18,14 @@ function waitForTracking(page) {
 
 async function listOrders(buyer) {
   return (await buyer.api.GET('/orders')).data.items;
+}
+
+/** Returns the order's request. */
+async function sendQuickOrder(page, seller) {
+  await openQuickOrder(page, seller);
+  const orderRequest = page.waitForRequest((request) => 'idempotency-key' in request.headers());
+  await getPlaceOrderButton(page).click();
+  return orderRequest;
 }
 
 test('a returning buyer orders in two taps from Home', async ({ openApp }) => {
@@ -53,6 +61,21 @@ test('a retry after a lost response opens the order that the server created', as
 
   await waitForTracking(page);
   expect(await listOrders(buyer)).toHaveLength(1);
+});
+
+test('an unconfirmed order keeps its Idempotency-Key through a restart', async ({ openApp }) => {
+  const seller = await createOnlineSeller();
+  const page = await openApp(await createBuyer());
+  await failRequests(page, /^\/orders$/);
+  const firstRequest = await sendQuickOrder(page, seller);
+  await page.reload();
+
+  const secondRequest = await sendQuickOrder(page, seller);
+
+  expect(secondRequest.headers()).toHaveProperty(
+    'idempotency-key',
+    firstRequest.headers()['idempotency-key'],
+  );
 });
 
 test('a double tap on "Place order" leaves one order', async ({ openApp }) => {

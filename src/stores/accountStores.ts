@@ -1,15 +1,18 @@
 import { clearCart, useCartStore } from './cart';
 import { clearOnboardingDraft, useOnboardingDraftStore } from './onboardingDraft';
+import { idempotencyKeyStore } from './idempotencyKeys';
 import { useOrderingPreferencesStore } from './orderingPreferences';
 
 export async function restoreAccountStores(): Promise<void> {
   await useOrderingPreferencesStore.persist.rehydrate();
   await useCartStore.persist.rehydrate();
   await useOnboardingDraftStore.persist.rehydrate();
+  await idempotencyKeyStore.persist.rehydrate();
 }
 
 export function resetAccountStores(): void {
   useOrderingPreferencesStore.setState(useOrderingPreferencesStore.getInitialState());
   clearCart();
   clearOnboardingDraft();
+  idempotencyKeyStore.setState(idempotencyKeyStore.getInitialState());
 }

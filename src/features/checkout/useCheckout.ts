@@ -7,6 +7,7 @@ import type { FailureCode } from '../../services/api/errors';
 import type { Address, Order, SellerDetail } from '../../services/api/schema';
 import { playTapHaptic } from '../../services/feedback';
 import type { Cart, LineItem, OrderLine, SellerIdentity } from '../../stores/cart';
+import { releaseIdempotencyKey } from '../../stores/idempotencyKeys';
 import { checkOrder, type OrderCheck } from './checkOrder';
 import { buildOrderInput } from './orderInput';
 import { acceptChanges, hasChanges, setQty } from './orderLines';
@@ -55,7 +56,8 @@ export function useCheckout(options: CheckoutOptions): Checkout {
   const { seller, lines, initialPayment, onLinesChange, onPlaced } = options;
   const navigation = useNavigation();
   const address = useSelectedAddress();
-  const openOrder = useOpenOrders().data?.at(-1);
+  const { data: openOrders = [] } = useOpenOrders();
+  const openOrder = openOrders.at(-1);
   const [prompt, setPrompt] = useState<Prompt>();
   // The cart stays mounted, so a confirmation applies only to the open order that it named.
   const confirmedOpenOrderIdRef = useRef<string>(undefined);
@@ -120,6 +122,8 @@ export function useCheckout(options: CheckoutOptions): Checkout {
     },
     confirmSecondOrder() {
       confirmedOpenOrderIdRef.current = openOrder?.id;
+      // One of them may be an equal order whose response was lost, which its key would return.
+      openOrders.forEach(releaseIdempotencyKey);
       submitLines(lines);
     },
     dismissPrompt: () => setPrompt(undefined),

@@ -4,6 +4,7 @@ import { mockPlaceOrder, mockSeller, renderCart, waitForTracking } from '../../.
 import { buildCatalogItem, buildOrder } from '../../../test/factories';
 import { mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { emitServerEvent } from '../../../test/fakeSocket';
+import { clearCart, setCart, useCartStore } from '../../stores/cart';
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
@@ -52,4 +53,46 @@ it('retries without a prompt after the seller accepted the unconfirmed order', a
 
   await waitFor(() => expect(placeOrder).toHaveBeenCalledTimes(2));
   expect(placeOrder.mock.calls[1]).toEqual(placeOrder.mock.calls[0]);
+});
+
+describe('an equal order in a new checkout', () => {
+  async function placeOrderInNewCheckout() {
+    const { cart } = useCartStore.getState();
+    await act(async () => clearCart());
+    await act(async () => setCart(cart));
+    await pressButton(/Place order/);
+  }
+
+  /** The server had created the unconfirmed order, and now reports it with `status`. */
+  async function receiveFirstOrder(status) {
+    const idempotencyKey = placeOrder.mock.calls[0][0].headers['idempotency-key'];
+    mockRoute('GET /orders', { items: [buildOrder({ id: 'order-0', idempotencyKey, status })] });
+    await act(() => queryClient.refetchQueries({ type: 'active' }));
+  }
+
+  it('reuses the Idempotency-Key while the outcome of the first is unknown', async () => {
+    await placeOrderInNewCheckout();
+
+    await waitForTracking();
+    expect(countIdempotencyKeys()).toBe(1);
+  });
+
+  it('gets a new Idempotency-Key after the first has ended', async () => {
+    await receiveFirstOrder('delivered');
+
+    await placeOrderInNewCheckout();
+
+    await waitForTracking();
+    expect(countIdempotencyKeys()).toBe(2);
+  });
+
+  it('gets a new Idempotency-Key when the buyer confirms both orders', async () => {
+    await receiveFirstOrder('pending');
+    await placeOrderInNewCheckout();
+
+    await pressButton('Yes, order both');
+
+    await waitForTracking();
+    expect(countIdempotencyKeys()).toBe(2);
+  });
 });

@@ -1,8 +1,8 @@
 import { hashKey, useIsMutating, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { PLACE_ORDER_KEY, usePlaceOrder } from '../../hooks/queries/placeOrder';
 import { getFailureCode, isTransientFailure, type FailureCode } from '../../services/api/errors';
 import type { Order, PlaceOrderInput } from '../../services/api/schema';
+import { acquireIdempotencyKey } from '../../stores/idempotencyKeys';
 
 const PLACE_ORDER_FILTER = { mutationKey: PLACE_ORDER_KEY };
 
@@ -38,9 +38,11 @@ export function useOrderAttempt({
     // A second tap can arrive before `isSending` is rendered, so the cache is read directly.
     if (queryClient.isMutating(PLACE_ORDER_FILTER) > 0) return;
 
-    mutate(unconfirmedAttempt ?? { idempotencyKey: randomUUID(), input: newInput }, {
-      onError: (failure) => onFailure(getFailureCode(failure)),
-    });
+    const attempt = unconfirmedAttempt ?? {
+      idempotencyKey: acquireIdempotencyKey(newInput),
+      input: newInput,
+    };
+    mutate(attempt, { onError: (failure) => onFailure(getFailureCode(failure)) });
   }
 
   return { isSending, isUnconfirmed: unconfirmedAttempt !== undefined, sendOrder };

@@ -2,6 +2,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { isOrderOpen } from '../../services/api/orderStatus';
 import type { Order, OrderPage, OrderPing } from '../../services/api/schema';
 import type { Services } from '../../services/services';
+import { releaseIdempotencyKey } from '../../stores/idempotencyKeys';
 import { upsertOrderInPages } from './orderPages';
 import { OWN_SELLER_KEY } from './sellerProfile';
 
@@ -31,6 +32,7 @@ export function receiveOrder({ queryClient, serverClock }: Services, order: Orde
   serverClock.setServerTime(order.serverTime);
   queryClient.setQueryData(detailKey, order);
   if (order.lastPing) storeOrderPing(queryClient, order.lastPing);
+  if (!isOrderOpen(order)) releaseIdempotencyKey(order);
   return order;
 }
 
@@ -50,7 +52,7 @@ export function storeOrder(services: Services, receivedOrder: Order): void {
   storeOrderInHistory(queryClient, order);
 }
 
-/** The history is updated in place, because a refetch requests every loaded page. */
+/** The history is updated in place, because a refetch can request every loaded page. */
 function storeOrderInHistory(queryClient: QueryClient, order: Order): void {
   const queryKey = orderKeys.history;
   queryClient.setQueryData<InfiniteData<OrderPage>>(

@@ -3,6 +3,7 @@ import { readData } from '../../services/api/client';
 import { isTransientFailure, TRANSIENT_CODES } from '../../services/api/errors';
 import type { Order, PlaceOrderInput } from '../../services/api/schema';
 import { playSuccessHaptic } from '../../services/feedback';
+import { releaseIdempotencyKey } from '../../stores/idempotencyKeys';
 import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
 import { useServices } from '../useServices';
 import { orderKeys, storeOrder } from './orderCache';
@@ -30,6 +31,7 @@ export function usePlaceOrder(
       ),
     onSuccess(order) {
       storeOrder(services, order);
+      releaseIdempotencyKey(order);
       useOrderingPreferencesStore.setState({ paymentMethod: order.paymentMethod });
       playSuccessHaptic();
       onPlaced(order);

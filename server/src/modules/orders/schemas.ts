@@ -67,6 +67,7 @@ export const orderSchema = z
     sellerId: z.uuid(),
     status: z.enum(orderStatusEnum.enumValues).meta({ id: 'OrderStatus' }),
     version: z.int(),
+    idempotencyKey: z.string().meta({ description: 'Identifies an order whose response was lost' }),
     seller: orderSellerSchema,
     buyer: z.object({ name: z.string(), phone: z.string() }).nullable(),
     addressSnapshot: z.union([orderAddressSchema, orderDistrictSchema]),
