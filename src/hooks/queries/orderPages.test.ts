@@ -1,5 +1,5 @@
 import { buildOrder } from '../../../test/factories';
-import { upsertOrderInPages } from './orderPages';
+import { findEndedPage, upsertOrderInPages } from './orderPages';
 
 function buildOrderOnDay(day, fields = {}) {
   return buildOrder({ id: day, createdAt: `2027-01-0${day}T12:00:00.000Z`, ...fields });
@@ -36,4 +36,10 @@ it('ignores an order that belongs to a page that is not loaded', () => {
 
 it('inserts the first order into an empty history', () => {
   expect(listIds(upsertOrderInPages([{ items: [] }], buildOrderOnDay(1)))).toEqual(['1']);
+});
+
+it('does not reuse a loaded page that holds an open order', () => {
+  const pages = [PAGES[0], { items: [buildOrderOnDay(4, { status: 'on_the_way' })] }];
+
+  expect(findEndedPage({ pages, pageParams: [undefined, '6'] }, '6')).toBeUndefined();
 });

@@ -1,4 +1,16 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import { isOrderOpen } from '../../services/api/orderStatus';
 import type { Order, OrderPage } from '../../services/api/schema';
+
+/** The loaded page at `cursor`, if all its orders have ended. New orders are on the first page. */
+export function findEndedPage(
+  history: InfiniteData<OrderPage> | undefined,
+  cursor: string | undefined,
+): OrderPage | undefined {
+  if (!history || cursor === undefined) return undefined;
+  const page = history.pages[history.pageParams.indexOf(cursor)];
+  return page?.items.some(isOrderOpen) ? undefined : page;
+}
 
 /** Replaces or inserts `order`. An order that is older than the loaded pages changes nothing. */
 export function upsertOrderInPages(pages: OrderPage[], order: Order): OrderPage[] {

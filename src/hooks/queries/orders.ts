@@ -13,6 +13,7 @@ import type { Order, OrderPage, OrderPing } from '../../services/api/schema';
 import { PERSISTED_QUERY } from '../../services/queryClient';
 import { useServices } from '../useServices';
 import { orderKeys, receiveOrder, refreshHistoryAfterLostEvent } from './orderCache';
+import { findEndedPage } from './orderPages';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 
 // An event between two server instances can be lost, so an open order is also polled.
@@ -44,7 +45,11 @@ export function useOrderHistory(): UseInfiniteQueryResult<Order[]> {
   return useInfiniteQuery({
     ...PERSISTED_QUERY,
     queryKey: orderKeys.history,
-    async queryFn({ pageParam: cursor }): Promise<OrderPage> {
+    async queryFn({ client, pageParam: cursor }): Promise<OrderPage> {
+      // A refetch calls this for every loaded page, but an ended order's status is final.
+      const endedPage = findEndedPage(client.getQueryData(orderKeys.history), cursor);
+      if (endedPage) return endedPage;
+
       const page = await readData(services.api.GET('/orders', { params: { query: { cursor } } }));
       return { ...page, items: page.items.map((order) => receiveOrder(services, order)) };
     },

@@ -63,24 +63,41 @@ it('loads the next page at the end of the list', async () => {
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
-it("adds an event's order to a history of 1,000 without requesting a page", async () => {
-  const pages = Array.from({ length: 50 }, (_page, pageIndex) =>
-    Array.from({ length: 20 }, (_order, index) =>
-      buildOrder({ id: `${pageIndex}-${index}`, status: 'expired' }),
-    ),
-  );
-  const ordersRoute = mockOrders({ pages });
-  const { queryClient } = await renderScreen('Orders');
-  await screen.findAllByText('Expired');
-  const { options } = queryClient.getQueryCache().find({ queryKey: orderKeys.history });
-  await act(() => queryClient.infiniteQuery({ ...options, pages: 50, staleTime: 0 }));
-  expect(queryClient.getQueryData(orderKeys.history).pages).toHaveLength(50);
-  ordersRoute.mockClear();
+describe('a loaded history of 1,000 orders', () => {
+  let ordersRoute;
+  let queryClient;
 
-  act(() => emitServerEvent('order:update', buildCancelledOrder()));
+  function listRequestedQueries() {
+    return ordersRoute.mock.calls.map(([{ query }]) => query);
+  }
 
-  await screen.findByText('Cancelled');
-  expect(ordersRoute.mock.calls.map(([{ query }]) => query)).toEqual([{ status: 'open' }]);
+  beforeEach(async () => {
+    const pages = Array.from({ length: 50 }, (_page, pageIndex) =>
+      Array.from({ length: 20 }, (_order, index) =>
+        buildOrder({ id: `${pageIndex}-${index}`, status: 'expired' }),
+      ),
+    );
+    ordersRoute = mockOrders({ pages });
+    ({ queryClient } = await renderScreen('Orders'));
+    await screen.findAllByText('Expired');
+    const { options } = queryClient.getQueryCache().find({ queryKey: orderKeys.history });
+    await act(() => queryClient.infiniteQuery({ ...options, pages: 50, staleTime: 0 }));
+    expect(queryClient.getQueryData(orderKeys.history).pages).toHaveLength(50);
+    ordersRoute.mockClear();
+  });
+
+  it("adds an event's order without requesting a page", async () => {
+    act(() => emitServerEvent('order:update', buildCancelledOrder()));
+
+    await screen.findByText('Cancelled');
+    expect(listRequestedQueries()).toEqual([{ status: 'open' }]);
+  });
+
+  it('requests only its first page at a refetch', async () => {
+    await act(() => queryClient.refetchQueries({ queryKey: orderKeys.history }));
+
+    expect(listRequestedQueries()).toEqual([{}]);
+  });
 });
 
 it('ends an order whose event was lost at the next poll of the open orders', async () => {
