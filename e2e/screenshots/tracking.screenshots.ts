@@ -170,6 +170,23 @@ test("tracking: endings after a driver's cancellation", async ({ openApp }) => {
   }
 });
 
+test('tracking: from Home, in a build without a map', async ({ openApp }) => {
+  const { buyer, seller } = await createParties();
+  await createOtherSellers();
+  const page = await openApp(buyer, { device: { ...BUYER_OPTIONS.device, hasMap: false } });
+  await expect(page.getByText(seller.name)).toBeVisible();
+  await captureScreen(page, 'home-no-map');
+
+  const order = await placeOrder(buyer, seller);
+  await openTracking(page);
+  await captureScreen(page, 'tracking-no-map-pending');
+  await runOrderAction(seller, order, 'accept');
+  await runOrderAction(seller, order, 'pickup');
+  await sendPing(seller, getPositionAtDistance(0.6));
+  await expect(getHeading(page, 'tracking.on_the_way.estimate', { minutes: 2 })).toBeVisible();
+  await captureScreen(page, 'tracking-no-map');
+});
+
 test('tracking: loading and error', async ({ openApp }) => {
   const { buyer, seller } = await createParties();
   await createDeliveredOrder(buyer, seller);

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Artwork } from '../../components/Artwork';
 import type { MapMarker } from '../../platform/map';
 import { usePlatform } from '../../platform/PlatformContext';
 import { RADII } from '../../theme/metrics';
-import { useIsShortScreen } from '../../theme/screenSize';
 import type { Coordinates } from '../../utils/geo';
 import { MapButton } from './MapButton';
+import { RouteIllustration } from './RouteIllustration';
 import { useRouteCamera } from './useRouteCamera';
 import { WaitingRings } from './WaitingRings';
 
@@ -15,6 +14,8 @@ const GLIDE_DURATION_MS = 2000;
 
 interface SellerPosition extends Coordinates {
   heading: number | null;
+  /** To the destination. Only a position from the server has it. */
+  distanceKm?: number;
 }
 
 interface RouteMapProps {
@@ -31,7 +32,7 @@ export function RouteMap({ destination, seller }: RouteMapProps): ReactNode {
     destination,
     seller,
   );
-  if (!MapView) return <MapPlaceholder />;
+  if (!MapView) return <RouteIllustration distanceKm={seller?.distanceKm} />;
 
   const markers: MapMarker[] = [
     {
@@ -75,13 +76,4 @@ export function RouteMap({ destination, seller }: RouteMapProps): ReactNode {
 /** A phone that stands still reports no heading, so the scooter then faces its destination. */
 function isHeadingWest({ heading, lng }: SellerPosition, destination: Coordinates): boolean {
   return heading === null ? destination.lng < lng : heading > 180;
-}
-
-function MapPlaceholder(): ReactNode {
-  const isShortScreen = useIsShortScreen();
-  return (
-    <View className="flex-1 items-center justify-center bg-primaryContainer">
-      <Artwork name="scooter" size={isShortScreen ? 112 : 176} />
-    </View>
-  );
 }
