@@ -8,6 +8,7 @@ import { RouteMap } from '../../features/tracking/RouteMap';
 import { useLatestPing } from '../../features/tracking/useLatestPing';
 import type { Order } from '../../services/api/schema';
 import { ArrivalEstimate } from './ArrivalEstimate';
+import { DestinationPill } from './DestinationPill';
 import { OrderSummary } from './OrderSummary';
 import { CancelPendingButton, PendingHeading } from './PendingOrder';
 
@@ -16,6 +17,7 @@ export function OpenOrder({ order }: { order: Order }): ReactNode {
   return (
     <MapScreen
       map={<TrackingMap order={order} />}
+      action={isPending && <DestinationPill address={order.addressSnapshot} />}
       footer={isPending && <CancelPendingButton order={order} />}
     >
       {isPending ? <PendingHeading order={order} /> : <ArrivalEstimate order={order} />}
