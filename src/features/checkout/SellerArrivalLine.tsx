@@ -15,9 +15,11 @@ export function SellerArrivalLine({ seller, isCountHidden }: SellerArrivalLinePr
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { distanceKm, etaMinutes } = seller;
+  // No-break spaces make the estimate wrap as a whole.
   const details = joinDetails(
     distanceKm !== null && formatDistance(distanceKm),
-    etaMinutes !== null && t('common.aboutMinutes', { minutes: etaMinutes }),
+    etaMinutes !== null &&
+      t('common.aboutMinutes', { minutes: etaMinutes }).replaceAll(' ', '\u00A0'),
   );
   return <RatingLine seller={seller} details={details} isCountHidden={isCountHidden} />;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order, OrderStatus } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 
 const BAR_CLASSES: Record<OrderStatus, string> = {
   pending: 'bg-primary',
@@ -13,9 +14,6 @@ const BAR_CLASSES: Record<OrderStatus, string> = {
   cancelled: 'bg-error',
   expired: 'bg-outline',
 };
-
-// Steps have equal widths, except that these labels need more than a quarter of a 320 dp card.
-const LONG_LABEL_STATUSES: OrderStatus[] = ['on_the_way', 'cancelled'];
 
 interface Step {
   status: OrderStatus;
@@ -39,6 +37,8 @@ function listSteps(order: Order): Step[] {
 export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  // On a narrow screen, equal widths would truncate the longest label.
+  const stepClasses = useIsNarrowScreen() ? 'shrink grow' : 'flex-1';
 
   return (
     <View role="list" className="flex-row gap-1">
@@ -52,7 +52,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
             accessible
             role="listitem"
             aria-label={`${label}, ${time ?? t('tracking.stepNotReached')}`}
-            className={`flex-1 ${LONG_LABEL_STATUSES.includes(status) ? 'min-w-[69px]' : ''}`}
+            className={stepClasses}
           >
             <View className={`mb-1.5 h-1.5 rounded-full ${barClass}`} />
             <Text

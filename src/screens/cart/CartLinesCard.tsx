@@ -11,6 +11,7 @@ import { OrderLineRow } from '../../features/checkout/OrderLineRow';
 import type { Checkout } from '../../features/checkout/useCheckout';
 import { useFormatters } from '../../i18n/formatters';
 import type { OrderLine } from '../../stores/cart';
+import { useShouldStackRow } from '../../theme/screenSize';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 
@@ -51,12 +52,14 @@ export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
 function LineDetails({ line: { item, qty } }: { line: OrderLine }): ReactNode {
   const { t } = useTranslation();
   const price = useFormatters().formatMoney(item.priceCents);
+  const isStacked = useShouldStackRow();
+  const details = [
+    t(item.isRefill ? 'common.product.refill' : 'common.product.newContainer'),
+    qty > 1 ? `${qty}\u00A0×\u00A0${price}` : price,
+  ];
   return (
     <Text variant="caption" color="textMuted">
-      {joinDetails(
-        t(item.isRefill ? 'common.product.refill' : 'common.product.newContainer'),
-        qty > 1 ? `${qty}\u00A0×\u00A0${price}` : price,
-      )}
+      {isStacked ? details.join('\n') : joinDetails(...details)}
     </Text>
   );
 }

@@ -25,12 +25,12 @@ export function ListToolbar({ search }: { search: SellerSearch }): ReactNode {
 
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-between gap-x-2 ${isNarrowScreen ? 'pb-1.5 pt-1' : 'pt-1.5'}`}
+      className={`flex-row flex-wrap items-center justify-between gap-x-1 ${isNarrowScreen ? 'pb-1.5 pt-1' : 'pt-1.5'}`}
     >
       <Text role="heading" variant={isNarrowScreen ? 'bodyStrong' : 'title'}>
         {count > 0 ? t('home.sellerCount', { count }) : t('home.searching')}
       </Text>
-      <View className="shrink flex-row gap-1.5">
+      <View className="shrink flex-row gap-1">
         <SelectChip
           trailingIcon="chevron-down"
           label={t('home.size.label')}

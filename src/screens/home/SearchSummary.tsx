@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '../../features/screen/QueryContent';
 import { SearchAgainButtons } from '../../features/sellerList/SearchAgainButtons';
 import { isSellerOrderable } from '../../features/sellerList/sellerBadges';
 import { SellerCardsSkeleton } from '../../features/sellerList/SellerCardsSkeleton';
-import { useIsShortScreen } from '../../theme/screenSize';
+import { useIsNarrowScreen, useIsShortScreen } from '../../theme/screenSize';
 import { ListToolbar } from './ListToolbar';
 import type { SellerSearch } from './useSellerSearch';
 
@@ -35,14 +35,15 @@ export function SearchSummary({ search }: SearchProps): ReactNode {
 function NoSellers({ search: { radiusKm, refreshSellers } }: SearchProps): ReactNode {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
+  const isCompact = useIsNarrowScreen() || isShortScreen;
   return (
     <EmptyState
       artwork="scooter"
-      size={isShortScreen ? 72 : undefined}
+      size={isCompact ? 72 : undefined}
       title={t('home.empty.title')}
       message={t('home.empty.message', { radiusKm })}
     >
-      <SearchAgainButtons size={isShortScreen ? 'small' : 'medium'} onRetry={refreshSellers} />
+      <SearchAgainButtons size={isCompact ? 'small' : 'medium'} onRetry={refreshSellers} />
     </EmptyState>
   );
 }

@@ -35,7 +35,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }): R
       <Divider />
       <View className="min-h-11 flex-row items-center gap-3">
         <View accessible className="flex-1">
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
             {order.items.map(formatOrderItem).join(', ')}
           </Text>
           <Text variant="amount">{formatMoney(order.subtotalCents)}</Text>

@@ -44,7 +44,7 @@ export function StarPicker({ stars, onChange }: StarPickerProps): ReactNode {
           </Touchable>
         ))}
       </View>
-      <Text variant="subtitle" color={verdict ? 'warning' : 'textMuted'}>
+      <Text variant="subtitle" color={verdict ? 'warning' : 'textMuted'} className="text-center">
         {verdict ? t(`rating.verdicts.${verdict}`) : t('rating.prompt')}
       </Text>
     </View>

@@ -2,14 +2,15 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { useIsShortScreen } from '../../theme/screenSize';
+import { useIsShortScreen, useShouldStackRow } from '../../theme/screenSize';
 
-/** Lays its children out in two columns. A last child without a neighbour fills its row. */
+/** Two columns, or one on a narrow screen. A last child without a neighbour fills its row. */
 export function ProductGrid({ children }: { children: ReactNode }): ReactNode {
+  const widthClass = useShouldStackRow() ? 'w-full' : 'w-1/2';
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {Children.map(children, (child) => (
-        <View className="w-1/2 grow p-1.5">{child}</View>
+        <View className={`grow p-1.5 ${widthClass}`}>{child}</View>
       ))}
     </View>
   );

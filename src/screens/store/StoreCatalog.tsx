@@ -13,6 +13,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { useFormatters } from '../../i18n/formatters';
 import type { CatalogItem, Category, SellerDetail } from '../../services/api/schema';
 import { useCartUnitCount } from '../../stores/cart';
+import { useIsNarrowScreen, useShouldStackRow } from '../../theme/screenSize';
 import { ProductCard } from './ProductCard';
 import { ProductGrid } from './ProductGrid';
 import { useSellerCart, type SellerCart } from './useSellerCart';
@@ -68,6 +69,7 @@ function CategorySection({
   isSellerAvailable,
 }: CategorySectionProps): ReactNode {
   const { t } = useTranslation();
+  const isSingleColumn = useShouldStackRow();
   if (items.length === 0) return null;
 
   // With every button disabled, a keyboard needs another focus target to scroll the list.
@@ -83,7 +85,7 @@ function CategorySection({
             item={item}
             qty={getQty(cart.lines, item)}
             canAdd={isSellerAvailable && item.stock > 0}
-            isWide={index === items.length - 1 && index % 2 === 0}
+            isWide={isSingleColumn || (index === items.length - 1 && index % 2 === 0)}
             onAdd={() => cart.addUnit(item)}
             onRemove={() => cart.removeUnit(item)}
           />
@@ -98,9 +100,10 @@ function ViewCartButton({ subtotalCents }: { subtotalCents: number }): ReactNode
   const { formatMoney } = useFormatters();
   const openTab = useOpenTab();
   const unitCount = useCartUnitCount();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Button
-      icon="cart"
+      icon={isNarrowScreen ? undefined : 'cart'}
       label={t('store.viewCart', { count: unitCount })}
       trailingLabel={formatMoney(subtotalCents)}
       onPress={() => openTab('Cart')}

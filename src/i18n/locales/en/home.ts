@@ -35,7 +35,7 @@ export const home = {
   sort: { label: 'Sort by', nearest: 'Nearest', cheapest: 'Cheapest', bestRated: 'Best rated' },
   empty: {
     title: 'No drivers nearby right now',
-    message: 'Nobody is online within {{radiusKm}} km. This list updates by itself.',
+    message: 'Nobody is online within {{radiusKm}}\u00A0km. This list updates by itself.',
   },
   unavailable: {
     allBusy: 'Every driver is on a delivery',

@@ -3,7 +3,7 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   address: {
     deliverTo: 'Entregar em {{label}}',
-    choose: 'Escolha um endereço',
+    choose: 'Escolher endereço',
     hint: 'Troca o endereço de entrega',
   },
   codeField: 'Digitar código do entregador',
@@ -42,7 +42,7 @@ export const home: typeof english = {
   },
   empty: {
     title: 'Ninguém por perto agora',
-    message: 'Nenhum entregador em até {{radiusKm}} km. A lista se atualiza sozinha.',
+    message: 'Nenhum entregador em até {{radiusKm}}\u00A0km. A lista se atualiza sozinha.',
   },
   unavailable: {
     allBusy: 'Todos estão fazendo entregas',
