@@ -108,13 +108,20 @@ test('quick order: after a declined order of gas and water', async ({ openApp })
   const buyer = await createBuyer();
   const seller = await createOnlineSeller();
   const otherSeller = await createOnlineSeller({ name: 'Marta Silveira', distanceKm: 1.4 });
+  const gasSeller = await createOnlineSeller({ name: 'João Becker', items: [buildGasItem()] });
   const lines = [seller.gas, seller.water].map((item) => ({ item, qty: 1 }));
   const order = await placeOrder(buyer, seller, { lines });
   const page = await openApp(buyer);
   await getButtonContaining(page, 'home.activeOrder.title', { name: '' }).click();
   await runOrderAction(seller, order, 'decline');
 
+  await expect(page.getByText(getText('sellers.alternatives.title'))).toBeVisible();
+  await captureScreen(page, 'ending-missing-items');
+
   await openQuickOrder(page, otherSeller);
-  await expect(getButtonContaining(page, 'checkout.sheet.addWater', { price: '' })).toBeVisible();
-  await captureScreen(page, 'quick-order-only-gas-repeated');
+  await captureScreen(page, 'quick-order-repeated');
+
+  await getButton(page, 'common.close').click();
+  await openQuickOrder(page, gasSeller);
+  await captureScreen(page, 'quick-order-missing-items');
 });

@@ -7,46 +7,44 @@ import { useFormatters } from '../../i18n/formatters';
 import type { LineItem } from '../../stores/cart';
 import { useIsShortScreen } from '../../theme/screenSize';
 import { OrderLineRow } from './OrderLineRow';
+import type { CheckedLine } from './orderLines';
 import { findWaterOption, listGasOptions } from './quickOrderOptions';
 import type { Checkout } from './useCheckout';
 
-interface QuickOrderLinesProps {
-  checkout: Checkout;
-  onGasChange: (item: LineItem) => void;
-}
-
-export function QuickOrderLines({ checkout, onGasChange }: QuickOrderLinesProps): ReactNode {
+/** The first line cannot be removed. While it is the only gas, chips change its size. */
+export function QuickOrderLines({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { checkedLines } = checkout;
   const tileSize = useIsShortScreen() ? 56 : 72;
+  const hasOneGasLine = checkedLines.filter(({ item }) => item.category === 'gas').length === 1;
 
-  return checkout.checkedLines.map((line) => {
-    const isGas = line.item.category === 'gas';
-    return (
-      <Fragment key={line.item.category}>
-        <OrderLineRow checkout={checkout} line={line} tileSize={tileSize} canRemove={!isGas}>
-          <Text variant="caption" color="textMuted">
-            {t(line.item.isRefill ? 'checkout.sheet.refill' : 'checkout.sheet.newContainer')}
-          </Text>
-          <Text variant="button">{formatMoney(line.item.priceCents)}</Text>
-        </OrderLineRow>
-        {isGas && (
-          <GasChips checkout={checkout} selectedItem={line.item} onGasChange={onGasChange} />
-        )}
-      </Fragment>
-    );
-  });
+  return checkedLines.map((line, index) => (
+    // An item's id as the key would remount the chips, and drop their focus, at each selection.
+    <Fragment key={index}>
+      <OrderLineRow checkout={checkout} line={line} tileSize={tileSize} canRemove={index > 0}>
+        <Text variant="caption" color="textMuted">
+          {t(line.item.isRefill ? 'checkout.sheet.refill' : 'checkout.sheet.newContainer')}
+        </Text>
+        <Text variant="button">{formatMoney(line.item.priceCents)}</Text>
+      </OrderLineRow>
+      {index === 0 && hasOneGasLine && <GasChips checkout={checkout} line={line} />}
+    </Fragment>
+  ));
 }
 
-function GasChips({
-  checkout,
-  selectedItem,
-  onGasChange,
-}: QuickOrderLinesProps & { selectedItem: LineItem }): ReactNode {
+function GasChips({ checkout, line }: { checkout: Checkout; line: CheckedLine }): ReactNode {
   const { t } = useTranslation();
   const { formatProductSize } = useFormatters();
-  const options = listGasOptions(checkout.sellerDetail?.catalog ?? [], selectedItem);
+  const options = listGasOptions(checkout.sellerDetail?.catalog ?? [], line.item);
   if (options.length === 1) return null;
+
+  function selectItem(item: LineItem): void {
+    if (item === line.item) return;
+    const otherLines = checkout.checkedLines.slice(1).map(({ previousLine }) => previousLine);
+    const qty = Math.min(line.previousLine.qty, item.stock);
+    checkout.changeLines([{ item, qty }, ...otherLines]);
+  }
 
   return (
     <View
@@ -58,10 +56,8 @@ function GasChips({
         <Chip
           key={item.id}
           label={item.isRefill ? item.sizeLabel : formatProductSize(item)}
-          isSelected={item === selectedItem}
-          onPress={() => {
-            if (item !== selectedItem) onGasChange(item);
-          }}
+          isSelected={item === line.item}
+          onPress={() => selectItem(item)}
         />
       ))}
     </View>

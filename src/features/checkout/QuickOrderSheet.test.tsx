@@ -14,7 +14,12 @@ import { useOrderingPreferencesStore } from '../../stores/orderingPreferences';
 
 const gas = buildCatalogItem();
 const largeGas = buildCatalogItem({ id: 'item-2', sizeLabel: '45 kg', priceCents: 44_900 });
-const water = buildCatalogItem({ id: 'item-3', category: 'water', priceCents: 1800 });
+const water = buildCatalogItem({
+  id: 'item-3',
+  category: 'water',
+  sizeLabel: '20 L',
+  priceCents: 1800,
+});
 
 beforeEach(() => {
   mockRoute('GET /sellers/nearby', { items: [buildNearbySeller({ lowestGasItem: gas })] });
@@ -111,14 +116,29 @@ it("repeats an expired order's address, payment and quantity", async () => {
   });
 });
 
-it("says that it omits an expired order's water", async () => {
+describe('after an expired order of gas and water', () => {
   const [gasItem] = buildOrder().items;
+  const items = [gasItem, { ...gasItem, category: 'water', sizeLabel: '20 L', qty: 2 }];
 
-  await openSheetAfterExpiry({
-    items: [gasItem, { ...gasItem, catalogItemId: water.id, category: 'water' }],
+  it("orders both from the new seller's catalog", async () => {
+    await openSheetAfterExpiry({ items });
+
+    expect((await placeOrder()).items).toEqual([
+      { catalogItemId: gas.id, qty: 1 },
+      { catalogItemId: water.id, qty: 2 },
+    ]);
   });
 
-  expect(await screen.findByText(/only the gas below/)).toBeOnTheScreen();
+  it('names the water that the new seller lacks, on the card and in the sheet', async () => {
+    mockSeller({ catalog: [gas] });
+
+    await openSheetAfterExpiry({ items });
+
+    await screen.findByRole('button', { name: /Place order/ });
+    expect(
+      screen.getAllByText("Doesn't have water (20 L refill)", { includeHiddenElements: true }),
+    ).toHaveLength(2);
+  });
 });
 
 it('shows a refusal that arrives after an attempt to close it', async () => {

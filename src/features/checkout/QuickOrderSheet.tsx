@@ -2,11 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Divider';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { selectAddress } from '../../hooks/queries/addresses';
-import type { CatalogItem, NearbySeller, Order } from '../../services/api/schema';
-import type { LineItem, OrderLine } from '../../stores/cart';
+import type { NearbySeller, Order } from '../../services/api/schema';
+import type { OrderLine } from '../../stores/cart';
 import { getFirstName } from '../../utils/names';
 import { DeliveryAddressRow } from '../addresses/DeliveryAddressRow';
 import { OfflineBanner } from '../screen/OfflineBanner';
@@ -19,25 +18,27 @@ import { useCheckout } from './useCheckout';
 
 interface QuickOrderSheetProps {
   seller: NearbySeller;
-  /** The gas item on the seller's card. */
-  item: CatalogItem;
-  /** An order that failed, whose address, payment and gas quantity are repeated. */
+  /** The first holds the item on the seller's card. */
+  initialLines: OrderLine[];
+  /** An order that failed, whose address and payment are repeated. */
   previousOrder?: Order;
+  /** Shown above the lines. */
+  notice?: ReactNode;
   onClose: () => void;
 }
 
 /** Orders without the cart. It keeps the buyer's choices while another screen is on top. */
 export function QuickOrderSheet({
   seller,
-  item,
+  initialLines,
   previousOrder,
+  notice,
   onClose,
 }: QuickOrderSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const previousQty = previousOrder?.items.find(({ category }) => category === 'gas')?.qty;
-  const [lines, setLines] = useState<OrderLine[]>([{ item, qty: previousQty ?? 1 }]);
+  const [lines, setLines] = useState(initialLines);
   const checkout = useCheckout({
     seller,
     lines,
@@ -45,16 +46,7 @@ export function QuickOrderSheet({
     onLinesChange: setLines,
     onPlaced: onClose,
   });
-  const omitsPreviousItems = lines.length === 1 && (previousOrder?.items.length ?? 0) > 1;
   useOrderAddressSelection(previousOrder);
-
-  function changeGas(gas: LineItem): void {
-    checkout.changeLines(
-      lines.map((line) =>
-        line.item.category === 'gas' ? { item: gas, qty: Math.min(line.qty, gas.stock) } : line,
-      ),
-    );
-  }
 
   function openStore(): void {
     onClose();
@@ -74,17 +66,11 @@ export function QuickOrderSheet({
             <CheckoutFooter checkout={checkout} onLeave={onClose} />
           </>
         }
-        // Only the sheet reports a failure and holds the Idempotency-Key for its retry.
+        // Only the sheet reports a failure, so it stays open until the response.
         onClose={checkout.isSending ? undefined : onClose}
       >
-        {omitsPreviousItems && (
-          <Notice
-            tone="info"
-            icon="information-circle"
-            message={t('checkout.sheet.onlyGasRepeated')}
-          />
-        )}
-        <QuickOrderLines checkout={checkout} onGasChange={changeGas} />
+        {notice}
+        <QuickOrderLines checkout={checkout} />
         <MoreProductChips checkout={checkout} onOpenStore={openStore} />
         <Divider />
         <DeliveryAddressRow address={checkout.address} />

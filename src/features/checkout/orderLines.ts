@@ -3,6 +3,7 @@ import type { LineItem, OrderLine } from '../../stores/cart';
 export const MAX_LINE_COUNT = 20;
 export const MAX_LINE_QTY = 10;
 
+type Product = Pick<LineItem, 'category' | 'sizeLabel' | 'isRefill'>;
 type LineChange = 'removed' | 'outOfStock' | 'stockShort' | 'priceChanged';
 
 /** A line as it can be ordered now. Its `qty` is 0 when the item is unavailable. */
@@ -14,6 +15,10 @@ export interface CheckedLine extends OrderLine {
 /** A no-break space keeps the size's number and unit on one line. */
 export function formatItemName({ name, sizeLabel }: Pick<LineItem, 'name' | 'sizeLabel'>): string {
   return `${name} ${sizeLabel.replace(' ', '\u00A0')}`;
+}
+
+export function isSameProduct(a: Product, b: Product): boolean {
+  return a.category === b.category && a.sizeLabel === b.sizeLabel && a.isRefill === b.isRefill;
 }
 
 export function getMaxQty({ stock }: LineItem): number {

@@ -1,8 +1,5 @@
 import type { LineItem } from '../../stores/cart';
-
-function isSameProduct(a: LineItem, b: LineItem): boolean {
-  return a.sizeLabel === b.sizeLabel && a.isRefill === b.isRefill;
-}
+import { isSameProduct } from './orderLines';
 
 function getWeightKg({ sizeLabel }: LineItem): number {
   return Number.parseFloat(sizeLabel) || 0;

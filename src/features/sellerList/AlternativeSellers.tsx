@@ -1,19 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useNearbySellers } from '../../hooks/queries/nearbySellers';
-import type { Order } from '../../services/api/schema';
+import {
+  useAlternativeSellers,
+  type AlternativeSeller,
+} from '../../hooks/queries/alternativeSellers';
+import type { NearbySeller, Order } from '../../services/api/schema';
 import type { Coordinates } from '../../utils/geo';
+import { MissingItemsNotice } from '../checkout/MissingItemsNotice';
+import { QuickOrderSheet } from '../checkout/QuickOrderSheet';
+import { repeatOrder, type RepeatedOrder } from '../checkout/repeatOrder';
 import { QueryPlaceholder } from '../screen/QueryContent';
 import { SearchAgainButtons } from './SearchAgainButtons';
 import { useRadiusKm } from './searchRadius';
 import { SellerCard } from './SellerCard';
 import { SellerCardsSkeleton } from './SellerCardsSkeleton';
-import { useQuickOrder } from './useQuickOrder';
 
-const MAX_SELLER_COUNT = 5;
+interface Alternative extends RepeatedOrder {
+  seller: NearbySeller;
+}
 
 /** The other free sellers near an order's address, for use inside a ScreenScroll. */
 export function AlternativeSellers({ order }: { order: Order }): ReactNode {
@@ -24,38 +31,52 @@ export function AlternativeSellers({ order }: { order: Order }): ReactNode {
 function FreeSellers({ order, position }: { order: Order; position: Coordinates }): ReactNode {
   const { t } = useTranslation();
   const radiusKm = useRadiusKm();
-  const sizeLabel = order.items.find(({ category }) => category === 'gas')?.sizeLabel ?? null;
-  const query = useNearbySellers({ position, radiusKm, sizeLabel });
-  const { openQuickOrder, quickOrderSheet } = useQuickOrder(order);
+  const query = useAlternativeSellers(order, position, radiusKm);
+  const [selection, setSelection] = useState<Alternative | null>(null);
   if (!query.data) {
     return <QueryPlaceholder query={query} skeleton={<SellerCardsSkeleton cardCount={2} />} />;
   }
 
-  const isGasRequired = sizeLabel !== null;
-  const sellers = query.data
-    .filter(({ id, isBusy }) => id !== order.sellerId && !isBusy)
-    .filter(({ lowestGasItem }) => lowestGasItem !== null || !isGasRequired)
-    .slice(0, MAX_SELLER_COUNT);
-
+  const alternatives = listAlternatives(order, query.data);
   return (
     <>
-      {sellers.length > 0 ? (
+      {alternatives.length > 0 ? (
         <SectionLabel label={t('sellers.alternatives.title')} />
       ) : (
         <NoFreeSellers radiusKm={radiusKm} onRetry={query.refetch} />
       )}
-      {sellers.map((seller) => (
+      {alternatives.map((alternative) => (
         <SellerCard
-          key={seller.id}
-          seller={seller}
-          listedSellers={sellers}
-          sizeLabel={sizeLabel}
-          onOrder={openQuickOrder}
-        />
+          key={alternative.seller.id}
+          seller={alternative.seller}
+          listedSellers={alternatives.map(({ seller }) => seller)}
+          onOrder={() => setSelection(alternative)}
+        >
+          <MissingItemsNotice items={alternative.missingItems} />
+        </SellerCard>
       ))}
-      {quickOrderSheet}
+      {selection && (
+        <QuickOrderSheet
+          seller={selection.seller}
+          initialLines={selection.lines}
+          previousOrder={order}
+          notice={<MissingItemsNotice items={selection.missingItems} />}
+          onClose={() => setSelection(null)}
+        />
+      )}
     </>
   );
+}
+
+/** The most complete first. Each card shows the order's main item instead of the cheapest gas. */
+function listAlternatives(order: Order, sellers: AlternativeSeller[]): Alternative[] {
+  return sellers
+    .flatMap(({ catalog, ...seller }) => {
+      const repeatedOrder = repeatOrder(order.items, catalog);
+      if (!repeatedOrder) return [];
+      return { ...repeatedOrder, seller: { ...seller, lowestGasItem: repeatedOrder.mainItem } };
+    })
+    .sort((a, b) => a.missingItems.length - b.missingItems.length);
 }
 
 interface NoFreeSellersProps {

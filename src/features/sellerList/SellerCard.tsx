@@ -22,17 +22,20 @@ interface SellerCardProps {
   /** The sellers that the badges compare this one with. */
   listedSellers: NearbySeller[];
   /** The size that the list is filtered by. */
-  sizeLabel: string | null;
+  sizeLabel?: string | null;
   isHighlighted?: boolean;
   onOrder: (seller: OrderableSeller) => void;
+  /** Shown under the price. */
+  children?: ReactNode;
 }
 
 export const SellerCard = memo(function SellerCard({
   seller,
   listedSellers,
-  sizeLabel,
+  sizeLabel = null,
   isHighlighted,
   onOrder,
+  children,
 }: SellerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,7 +54,9 @@ export const SellerCard = memo(function SellerCard({
       isHighlighted={isHighlighted}
       onPress={() => navigation.navigate('Store', { sellerId: seller.id })}
     >
-      {isNarrowScreen && <View className="absolute -top-2 right-4 flex-row gap-1">{badges}</View>}
+      {isNarrowScreen && (
+        <View className="absolute -top-5 right-4 h-8 flex-row items-end gap-1">{badges}</View>
+      )}
       <View className="min-h-11 flex-row items-center gap-2.5">
         {seller.lowestGasItem ? (
           <GasPrice item={seller.lowestGasItem} badge={priceBadge} isMuted={seller.isBusy} />
@@ -60,6 +65,7 @@ export const SellerCard = memo(function SellerCard({
         )}
         <SellerAction seller={seller} onOrder={onOrder} />
       </View>
+      {children}
     </ActionCard>
   );
 });

@@ -5,7 +5,7 @@ import type { NearbySeller } from '../../services/api/schema';
 import type { Coordinates } from '../../utils/geo';
 import { useServices } from '../useServices';
 
-const REFETCH_INTERVAL_MS = 15_000;
+export const NEARBY_REFETCH_MS = 15_000;
 
 interface NearbySearch {
   position: Coordinates;
@@ -27,6 +27,6 @@ export function useNearbySellers({
     queryFn: async () => (await readData(api.GET('/sellers/nearby', { params: { query } }))).items,
     enabled: useIsFocused(),
     staleTime: 0,
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: NEARBY_REFETCH_MS,
   });
 }

@@ -9,8 +9,12 @@ export const checkout = {
     newContainer: 'Container included',
     gasSize: 'Cylinder size',
     addWater: 'Add water · {{price}}',
-    onlyGasRepeated: 'Your last order had other items too. This one has only the gas below.',
     allProducts: 'All products',
+  },
+  missing: {
+    message: "Doesn't have {{products}}",
+    gas: 'gas ({{size}})',
+    water: 'water ({{size}})',
   },
   change: {
     label: 'Change for (optional)',

@@ -11,9 +11,9 @@ export const checkout: typeof english = {
     newContainer: 'Vasilhame incluso',
     gasSize: 'Tamanho do botijão',
     addWater: 'Incluir água · {{price}}',
-    onlyGasRepeated: 'O pedido anterior tinha mais itens. Este tem só o gás abaixo.',
     allProducts: 'Ver loja',
   },
+  missing: { message: 'Não tem {{products}}', gas: 'gás ({{size}})', water: 'água ({{size}})' },
   change: {
     label: 'Troco para (opcional)',
     placeholder: 'Com quanto você vai pagar?',
