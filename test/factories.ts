@@ -120,6 +120,7 @@ export function buildOrder(fields = {}) {
     sellerId: 'seller-1',
     status: 'pending',
     version: 1,
+    idempotencyKey: 'key-1',
     seller: { ...SELLER, phone: null, vehiclePlate: 'IZX4B21' },
     buyer: null,
     addressSnapshot: buildAddress(),

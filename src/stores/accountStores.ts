@@ -1,6 +1,6 @@
 import { clearCart, useCartStore } from './cart';
-import { clearOnboardingDraft, useOnboardingDraftStore } from './onboardingDraft';
 import { idempotencyKeyStore } from './idempotencyKeys';
+import { clearOnboardingDraft, useOnboardingDraftStore } from './onboardingDraft';
 import { useOrderingPreferencesStore } from './orderingPreferences';
 
 export async function restoreAccountStores(): Promise<void> {

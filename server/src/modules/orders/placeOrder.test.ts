@@ -149,6 +149,14 @@ describe('the Idempotency-Key', () => {
     expect(response.body).toMatchObject({ id: order.id, status: 'accepted' });
   });
 
+  it("identifies its order in the buyer's history", async () => {
+    await createPendingOrder({ seller, buyer, idempotencyKey });
+
+    const { body: history } = await buyer.client.get('/orders');
+
+    expect(history.items).toMatchObject([{ idempotencyKey }]);
+  });
+
   it('does not notify the seller of a retry', async () => {
     await createPendingOrder({ seller, buyer, idempotencyKey });
 
