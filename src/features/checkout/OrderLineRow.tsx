@@ -39,7 +39,7 @@ export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowPro
       <View className="flex-1 self-center">
         {isNameAbove && name}
         <View className="flex-row flex-wrap items-center gap-1">
-          <View className="grow basis-[100px]">
+          <View className="grow basis-[84px]">
             {!isNameAbove && name}
             {isAvailable ? children : <LineChanges line={line} />}
           </View>

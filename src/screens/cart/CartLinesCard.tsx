@@ -11,7 +11,7 @@ import { OrderLineRow } from '../../features/checkout/OrderLineRow';
 import type { Checkout } from '../../features/checkout/useCheckout';
 import { useFormatters } from '../../i18n/formatters';
 import type { OrderLine } from '../../stores/cart';
-import { useShouldStackRow } from '../../theme/screenSize';
+import { useIsNarrowScreen, useShouldStackRow } from '../../theme/screenSize';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 
@@ -19,6 +19,7 @@ export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
+  const tileSize = useIsNarrowScreen() ? 44 : 56;
   const { seller, checkedLines, subtotalCents } = checkout;
 
   return (
@@ -34,7 +35,13 @@ export function CartLinesCard({ checkout }: { checkout: Checkout }): ReactNode {
         />
       </View>
       {checkedLines.map((line) => (
-        <OrderLineRow key={line.item.id} checkout={checkout} line={line} tileSize={56} canRemove>
+        <OrderLineRow
+          key={line.item.id}
+          checkout={checkout}
+          line={line}
+          tileSize={tileSize}
+          canRemove
+        >
           <LineDetails line={line} />
         </OrderLineRow>
       ))}
@@ -55,7 +62,7 @@ function LineDetails({ line: { item, qty } }: { line: OrderLine }): ReactNode {
   const isStacked = useShouldStackRow();
   const details = [
     t(item.isRefill ? 'common.product.refill' : 'common.product.newContainer'),
-    qty > 1 ? `${qty}\u00A0×\u00A0${price}` : price,
+    qty > 1 ? `${qty}\u00A0× ${price}` : price,
   ];
   return (
     <Text variant="caption" color="textMuted">

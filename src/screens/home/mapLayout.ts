@@ -13,7 +13,7 @@ const MAX_PIN_COUNT = 5;
 /** The horizontal offsets at which a pin is tried, smallest first: 0, ±4, ±8 … ±88 dp. */
 const PIN_OFFSETS = Array.from({ length: 23 }, (_, index) => [4 * index, -4 * index]).flat();
 
-export interface MapViewport {
+interface MapViewport {
   center: Coordinates;
   /** Spans the width, so a square viewport shows the whole search area. */
   radiusKm: number;

@@ -23,14 +23,23 @@ export function ProductGridSkeleton(): ReactNode {
       <SkeletonBlock className="h-6 w-16 rounded-full" />
       <ProductGrid>
         {Array.from({ length: cardCount }, (_, index) => (
-          <Card key={index} className="gap-2.5 p-2">
-            <SkeletonBlock className="h-[104px] rounded-input" />
-            <SkeletonBlock className="ml-1.5 h-4 w-3/4 rounded-full" />
-            <SkeletonBlock className="ml-1.5 h-3 w-1/2 rounded-full" />
-            <SkeletonBlock className="h-11 w-11 self-end rounded-full" />
-          </Card>
+          <ProductCardSkeleton key={index} />
         ))}
       </ProductGrid>
     </Skeleton>
+  );
+}
+
+function ProductCardSkeleton(): ReactNode {
+  const isWide = useShouldStackRow();
+  return (
+    <Card className={`gap-2.5 p-2 ${isWide ? 'flex-row items-end' : ''}`}>
+      <SkeletonBlock className={`h-[104px] rounded-input ${isWide ? 'w-2/5' : ''}`} />
+      <View className="grow gap-2.5 pl-1.5">
+        <SkeletonBlock className="h-4 w-3/4 rounded-full" />
+        <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+        <SkeletonBlock className="h-11 w-11 self-end rounded-full" />
+      </View>
+    </Card>
   );
 }
