@@ -3,20 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-const BACKDROP_BLUR_RADIUS = 24;
-
-/** A photo on this phone, uncropped. A blurred copy fills the rest of its parent's free height. */
+/** A photo on this phone, uncropped, in the free height of its parent. */
 export function LocalPhoto({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-sheet border border-cardBorder bg-surfaceVariant">
-      <Image
-        accessibilityLabel=""
-        source={uri}
-        cachePolicy="none"
-        blurRadius={BACKDROP_BLUR_RADIUS}
-        style={StyleSheet.absoluteFill}
-      />
+    <View className="min-h-52 grow overflow-hidden rounded-sheet border border-cardBorder bg-black">
       <Image
         accessible
         accessibilityLabel={t('photos.preview')}
