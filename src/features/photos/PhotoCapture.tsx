@@ -6,6 +6,7 @@ import { usePermission } from '../../hooks/queries/permissions';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { Photo } from '../../platform/types';
 import { ScreenScroll } from '../screen/ScreenScroll';
+import { SupportLink } from '../support/SupportLink';
 import { CameraPermission } from './CameraPermission';
 import { LocalPhoto } from './LocalPhoto';
 import { usePhotoLoader } from './usePhotoLoader';
@@ -90,6 +91,7 @@ function CameraStep({
       >
         <Button label={t('common.tryAgain')} onPress={() => setHasCameraError(false)} />
         {galleryButton}
+        <SupportLink />
       </EmptyState>
     );
   }
