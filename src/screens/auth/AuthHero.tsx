@@ -16,7 +16,8 @@ const LAYOUTS = {
   compact: { textClasses: 'gap-2 self-stretch', titleVariant: 'title', artworkWidthRatio: 0.28 },
 } as const;
 
-function useIsCompactHero(): boolean {
+/** Whether the header and the card must shrink to keep the form in view. */
+export function useIsCompactLayout(): boolean {
   const isShortScreen = useIsShortScreen();
   const isNarrowScreen = useIsNarrowScreen();
   return isShortScreen || isNarrowScreen;
@@ -32,7 +33,7 @@ export interface AuthHeroProps {
 /** The form's card overlaps the bottom 32 dp. */
 export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroProps): ReactNode {
   const { width } = useWindowDimensions();
-  const layout = useIsCompactHero() ? LAYOUTS.compact : LAYOUTS.regular;
+  const layout = useIsCompactLayout() ? LAYOUTS.compact : LAYOUTS.regular;
 
   return (
     <BrandHeader className="flex-row items-end gap-1 pb-11">
@@ -55,7 +56,7 @@ export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroP
 }
 
 export function Wordmark(): ReactNode {
-  const isCompact = useIsCompactHero();
+  const isCompact = useIsCompactLayout();
   return (
     <View className="flex-row items-center gap-2">
       <View className="overflow-hidden rounded-tile border-2 border-white">

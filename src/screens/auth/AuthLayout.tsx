@@ -6,8 +6,7 @@ import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../features/screen/OfflineBanner';
 import { SupportLink } from '../../features/support/SupportLink';
-import { useIsShortScreen } from '../../theme/screenSize';
-import { AuthHero, type AuthHeroProps } from './AuthHero';
+import { AuthHero, useIsCompactLayout, type AuthHeroProps } from './AuthHero';
 
 // Keeps the submit button above the keyboard while the last field is focused.
 const SPACE_BELOW_CARET = 170;
@@ -25,7 +24,7 @@ export function AuthLayout({
   ...hero
 }: AuthLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
@@ -38,11 +37,11 @@ export function AuthLayout({
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       >
         <AuthHero {...hero} />
-        <Card className={`mx-4 -mt-8 ${isShortScreen ? 'gap-2 p-3.5' : 'gap-3.5 p-5'}`}>
+        <Card className={`mx-4 -mt-8 ${isCompact ? 'gap-2 p-3.5' : 'gap-3.5 p-5'}`}>
           <OfflineBanner />
           {children}
         </Card>
-        <View className={isShortScreen ? 'min-h-4 px-4' : 'p-4'}>{footer}</View>
+        <View className={isCompact ? 'min-h-4 px-4' : 'p-4'}>{footer}</View>
       </KeyboardAwareScrollView>
       {isScrolled && (
         // The status bar's white icons would be invisible over the card.

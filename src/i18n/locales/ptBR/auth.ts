@@ -39,7 +39,7 @@ export const auth: typeof english = {
       action: 'Enviar código',
     },
     confirm: {
-      title: 'Confira seu e-mail',
+      title: 'Veja seu e-mail',
       message: 'Se este e-mail tiver uma conta, o código já está a caminho.',
       code: 'Código de 6 dígitos',
       codeHint: 'Vale por 15 minutos. Veja também o spam.',
