@@ -7,13 +7,11 @@ import { buildCashOrderFields, placeOrder, runOrderAction } from '../support/ord
 import { expect, test } from '../support/test';
 import { getText } from '../support/texts';
 
-/** The page's clock is stopped, so that the offer outlasts the captures. */
 async function openOffer(openApp) {
   const buyer = await createBuyer();
   const seller = await createOnlineSeller();
   const page = await openApp(seller, { device: SELLER_DEVICE });
   await expect(page.getByText(getText('dashboard.summary.title'))).toBeVisible();
-  await page.clock.setFixedTime(Date.now());
   const order = await placeOrder(buyer, seller, buildCashOrderFields(seller));
   await expect(page.getByRole('timer')).toBeVisible();
   return { page, buyer, seller, order };

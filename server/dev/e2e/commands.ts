@@ -22,10 +22,16 @@ type NewAccount = Pick<UserRow, 'role' | 'email' | 'name' | 'phone' | 'locale'> 
   password: string;
 };
 
-let clockOffsetMs = 0;
+let nowMs = Date.now();
 let sentMessages: MailMessage[] = [];
 
-export const clock: Clock = { getNow: () => new Date(Date.now() + clockOffsetMs) };
+/** Ignores real time, so no deadline passes in a slow test. Each read adds 1 ms to keep order. */
+export const clock: Clock = {
+  getNow() {
+    nowMs += 1;
+    return new Date(nowMs);
+  },
+};
 
 export const mailer: Mailer = {
   async sendMail(message) {
@@ -35,14 +41,14 @@ export const mailer: Mailer = {
 
 export const commands = {
   async resetServer({ pool }: Dependencies): Promise<void> {
-    clockOffsetMs = 0;
+    nowMs = Date.now();
     sentMessages = [];
     await deleteUserData(pool);
   },
 
   /** Jobs run only here, so nothing expires unless a test advances the clock. */
   async advanceClock(dependencies: Dependencies, durationMs: number): Promise<void> {
-    clockOffsetMs += durationMs;
+    nowMs += durationMs;
     for (const { runJob } of jobs) await runJob(dependencies);
   },
 
