@@ -30,7 +30,10 @@ async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   }).toPass({ timeout: 30_000 });
 }
 
-/** Waits until every image has loaded and no element has moved between two polls. */
+/**
+ * Waits until every image has loaded and no element has moved for 10 frames. It counts frames
+ * because a busy browser can render none between two timed polls.
+ */
 async function waitForStableLayout(page: Page) {
   await page.waitForFunction(
     (state) => {
@@ -38,13 +41,14 @@ async function waitForStableLayout(page: Page) {
       state.layout = [...document.querySelectorAll('div')]
         .map((element) => Math.round(element.getBoundingClientRect().top))
         .join();
+      state.stableFrameCount = state.layout === previousLayout ? state.stableFrameCount + 1 : 0;
       const images = [...document.images];
       // A lazy image outside the viewport would never load.
       images.forEach((image) => (image.loading = 'eager'));
-      return state.layout === previousLayout && images.every((image) => image.complete);
+      return state.stableFrameCount >= 10 && images.every((image) => image.complete);
     },
-    { layout: '' },
-    { polling: 150 },
+    { layout: '', stableFrameCount: 0 },
+    { polling: 'raf' },
   );
 }
 
