@@ -32,6 +32,11 @@ export async function placeOrder(
     .data;
 }
 
+/** Newest first. */
+export async function listOrders(account) {
+  return (await account.api.GET('/orders')).data.items;
+}
+
 /** `action` is accept, decline, pickup, cancel or deliver. */
 export async function runOrderAction(account, order, action: string, body?: object) {
   return (await account.api.POST(`/orders/${order.id}/${action}`, { body })).data;
