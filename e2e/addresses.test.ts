@@ -2,6 +2,7 @@ import { createBuyer, createBuyerWithoutAddress, createOnlineSeller } from './su
 import { getAddressPill, movePin, SAMPLE_HOUSE_POSITION } from './support/addresses';
 import { getButtonContaining, getPlaceOrderButton, openQuickOrder } from './support/checkout';
 import { getButton, getField, getHeading } from './support/controls';
+import { listOrders } from './support/orders';
 import { runServerCommand } from './support/server';
 import { expect, test } from './support/test';
 
@@ -99,7 +100,7 @@ test('an address added from the quick-order sheet keeps the order', async ({ ope
   await getPlaceOrderButton(page).click();
 
   await expect
-    .poll(async () => (await buyer.api.GET('/orders')).data.items)
+    .poll(() => listOrders(buyer))
     .toMatchObject([
       {
         addressSnapshot: { street: 'Rua General Lima e Silva' },

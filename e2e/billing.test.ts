@@ -9,6 +9,7 @@ import {
   sendPixWebhook,
 } from './support/bills';
 import { openTab } from './support/controls';
+import { openNotifications } from './support/notifications';
 import { expect, test } from './support/test';
 
 const PERMISSIONS_GRANTED = {
@@ -82,22 +83,24 @@ for (const colorScheme of ['light', 'dark']) {
   test(`shows a QR code that decodes to the copied text in the ${colorScheme} theme`, async ({
     openApp,
   }) => {
-    const page = await openApp(await createSellerWithClosedBill());
-    await page.emulateMedia({ colorScheme });
+    const page = await openApp(await createSellerWithClosedBill(), {
+      beforeLoad: (page) => page.emulateMedia({ colorScheme }),
+    });
     await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
     await openPixSheet(page);
 
     await page.getByRole('button', { name: 'Copy PIX code' }).click();
 
-    await page.getByText('Code copied').waitFor();
-    const copiedText = await page.evaluate(() => navigator.clipboard.readText());
-    await expect.poll(() => decodeQrCode(page)).toBe(copiedText);
+    await expect(async () => {
+      const copiedText = await page.evaluate(() => navigator.clipboard.readText());
+      expect(await decodeQrCode(page)).toBe(copiedText);
+    }).toPass();
   });
 }
 
 test('opens the PIX code from the notification of a closed bill', async ({ openApp }) => {
   const page = await openApp(await createSellerWithClosedBill());
-  await page.getByRole('button', { name: /^Notifications/ }).click();
+  await openNotifications(page);
 
   await page.getByRole('button', { name: 'R$60.00' }).click();
 

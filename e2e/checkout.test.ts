@@ -9,15 +9,11 @@ import {
 } from './support/checkout';
 import { openTab } from './support/controls';
 import { dropPostResponses, failRequests } from './support/network';
-import { createDeliveredOrder } from './support/orders';
+import { createDeliveredOrder, listOrders } from './support/orders';
 import { expect, test } from './support/test';
 
 function waitForTracking(page) {
   return expect(page.getByRole('heading', { name: 'Waiting for Carlos' })).toBeVisible();
-}
-
-async function listOrders(buyer) {
-  return (await buyer.api.GET('/orders')).data.items;
 }
 
 /** Returns the order's request. */

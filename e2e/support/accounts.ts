@@ -1,4 +1,3 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import createClient from 'openapi-fetch';
 import logins from '../../dev/accounts.json';
 import type { paths } from '../../src/services/api/schema';
@@ -7,6 +6,8 @@ import { getLocale, pickSample } from './texts';
 
 const HOME_POSITION = { lat: -30.0335, lng: -51.2105 };
 const KM_PER_DEGREE = (6371 * Math.PI) / 180;
+
+let suffixCount = 0;
 
 /** The position `distanceKm` from the buyer's home, `bearingDegrees` clockwise from north. */
 export function getPositionAtDistance(distanceKm: number, bearingDegrees = 315) {
@@ -18,10 +19,17 @@ export function getPositionAtDistance(distanceKm: number, bearingDegrees = 315) 
   };
 }
 
+/** Three letters that repeat only after 1,000 calls: AAB, AAC and so on. */
+function createUniqueSuffix() {
+  suffixCount += 1;
+  const digits = String(suffixCount % 1000).padStart(3, '0');
+  return digits.replace(/\d/g, (digit) => 'ABCDEFGHJK'[digit]);
+}
+
 /** A signed-in account whose `api` throws on a refusal. */
 async function createAccount(fields) {
   const credentials = {
-    email: `user-${randomUUID().slice(0, 6)}@example.com`,
+    email: `user-${createUniqueSuffix().toLowerCase()}@example.com`,
     password: logins.buyer.password,
   };
   const session = await runServerCommand('createAccount', {
@@ -31,7 +39,8 @@ async function createAccount(fields) {
   });
   const api = createClient<paths>({
     baseUrl: getServerUrl(),
-    headers: { Authorization: `Bearer ${session.token}` },
+    // A request on a reused connection fails when the server's keep-alive timeout closes it first.
+    headers: { Authorization: `Bearer ${session.token}`, Connection: 'close' },
   });
   api.use({
     async onResponse({ request, response }) {
@@ -115,7 +124,7 @@ export async function createApprovedSeller({
   const sellerProfile = {
     userId: seller.id,
     verification: 'approved',
-    referralCode: Array.from({ length: 6 }, () => 'KMQX4789'[randomInt(8)]).join(''),
+    referralCode: `K7M${createUniqueSuffix()}`,
     vehiclePlate: 'IZX4B21',
     ...profile,
   };

@@ -25,7 +25,7 @@ export async function openAccountRow(page: Page, titleKey: string) {
 
 export async function signOut(page: Page) {
   await openAccountRow(page, 'account.signOut.action');
-  await getButton(page, 'account.signOut.action').click();
+  await getButton(page.getByRole('dialog'), 'account.signOut.action').click();
 }
 
 export async function requestDeletion(page: Page) {

@@ -1,13 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { getText } from './texts';
 
 /** The button whose whole name is the text at this i18n key. */
-export function getButton(page: Page, key: string, values = {}) {
-  return page.getByRole('button', { name: getText(key, values), exact: true });
+export function getButton(container: Page | Locator, key: string, values = {}) {
+  return container.getByRole('button', { name: getText(key, values), exact: true });
 }
 
-export function getHeading(page: Page, textKey: string, values = {}) {
-  return page.getByRole('heading', { name: getText(textKey, values), exact: true });
+export function getHeading(page: Page, key: string, values = {}) {
+  return page.getByRole('heading', { name: getText(key, values), exact: true });
 }
 
 export function getField(page: Page, key: string) {

@@ -7,7 +7,10 @@ export function setDeviceState(page: Page, state: object) {
 
 /** Drags the map with this accessible name by the given offset. */
 export async function dragMap(page: Page, name: string, { x, y }) {
-  const box = await page.getByRole('group', { name }).boundingBox();
+  const map = page.getByRole('group', { name });
+  // Unlike the mouse's own methods, this waits until the map's position is stable.
+  await map.scrollIntoViewIfNeeded();
+  const box = await map.boundingBox();
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();

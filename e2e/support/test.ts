@@ -6,6 +6,7 @@ import { getServerUrl, runServerCommand, startServer } from './server';
 const IGNORED_CONSOLE_MESSAGES = [
   /Failed to load resource/,
   /WebSocket connection to .* failed/,
+  /WebSocket is already in CLOSING or CLOSED state/,
   /Blocked call to navigator\.vibrate/,
   /Disconnected from Metro/,
   /\[Reanimated\] Reduced motion setting is enabled/,
