@@ -123,6 +123,16 @@ it.each([
   expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
 });
 
+it("shows today's gross value, deliveries and units", async () => {
+  mockRoute('GET /sellers/me/summary', { deliveredOrders: 6, unitsSold: 9, grossCents: 84_100 });
+
+  await renderToggle();
+
+  expect(await screen.findByText('R$841.00')).toBeOnTheScreen();
+  expect(screen.getByText('6')).toBeOnTheScreen();
+  expect(screen.getByText('9')).toBeOnTheScreen();
+});
+
 it('shares the referral code as a link', async () => {
   await renderToggle({ profile: { referralCode: 'K7MQ4X' } });
 

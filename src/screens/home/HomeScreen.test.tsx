@@ -38,6 +38,12 @@ it.each([
   expect(screen.queryByRole('button', ORDER_BUTTON)).not.toBeOnTheScreen();
 });
 
+it('shows "New" for a seller without ratings', async () => {
+  await renderHome([buildNearbySeller({ ratingAvg: 0, ratingCount: 0 })]);
+
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
 it('disables ordering while offline', async () => {
   await renderHome();
 

@@ -12,6 +12,20 @@ function renderStore(sellerFields = {}) {
   return renderScreen('Store', { params: { sellerId: 'seller-1' } });
 }
 
+it('groups the catalog into Gas and Water', async () => {
+  const water = buildCatalogItem({ id: 'item-2', category: 'water', name: 'Mineral water' });
+  await renderStore({ catalog: [water, buildCatalogItem({ name: 'Cooking gas' })] });
+
+  const texts = await screen.findAllByText(/^(Gas|Water|Cooking gas|Mineral water)$/);
+
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Gas',
+    'Cooking gas',
+    'Water',
+    'Mineral water',
+  ]);
+});
+
 it.each([
   ['is out of stock', { catalog: [buildCatalogItem({ stock: 0 })] }],
   ['belongs to an offline seller', { isOnline: false }],
