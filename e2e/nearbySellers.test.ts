@@ -48,7 +48,8 @@ test('moving the slider lists a seller beyond the default radius', async ({ open
 });
 
 test("a tapped pin scrolls to its seller's card", async ({ openApp }) => {
-  await createSellersToTheEast(7);
+  await createSellersToTheEast(6);
+  await createOnlineSeller({ name: 'Driver 7', distanceKm: 4.2, bearingDegrees: 270 });
   const page = await openApp(await createBuyer());
 
   await getButton(page, 'home.map.sellerPin', { name: 'Driver 7' }).click();

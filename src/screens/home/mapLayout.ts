@@ -7,11 +7,15 @@ export const BUTTON_MARGIN = 14;
 
 /** The diameter of that button, and of a pin with the gap around it. */
 const PIN_SIZE = 44;
-/** A dot whose centre is nearer than this to a pin's would be partly covered. */
-const DOT_CLEARANCE = 30;
+/** A dot nearer than this to another marker would be under its image or its touch target. */
+const DOT_CLEARANCE = 34;
 const MAX_PIN_COUNT = 5;
-/** The horizontal offsets at which a pin is tried, smallest first: 0, ±4, ±8 … ±88 dp. */
-const PIN_OFFSETS = Array.from({ length: 23 }, (_, index) => [4 * index, -4 * index]).flat();
+/** From -88 to 88 dp. */
+const AXIS_OFFSETS = Array.from({ length: 23 }, (_, index) => 8 * (index - 11));
+/** The offsets from its seller's position at which a pin is tried, smallest first. */
+const PIN_OFFSETS = AXIS_OFFSETS.flatMap((x) => AXIS_OFFSETS.map((y) => ({ x, y }))).sort(
+  (a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y),
+);
 
 interface MapViewport {
   center: Coordinates;
@@ -66,6 +70,7 @@ export function layOutMarkers<Seller extends Coordinates>(
       occupiedPoints.push(pinPoint);
       markers.push({ seller, image: 'seller', position: unprojectPoint(pinPoint, viewport) });
     } else if (Math.abs(point.y) <= corner.y && isClear(point, occupiedPoints, DOT_CLEARANCE)) {
+      occupiedPoints.push(point);
       markers.unshift({ seller, image: 'sellerDot', position: seller });
     }
   }
@@ -73,9 +78,9 @@ export function layOutMarkers<Seller extends Coordinates>(
 }
 
 function findPinPoint(point: Point, occupiedPoints: Point[], corner: Point): Point | undefined {
-  const y = Math.min(Math.max(point.y, -corner.y), corner.y);
-  return PIN_OFFSETS.map((offset) => ({ x: point.x + offset, y }))
-    .filter(({ x }) => Math.abs(x) <= corner.x)
+  const visibleY = Math.min(Math.max(point.y, -corner.y), corner.y);
+  return PIN_OFFSETS.map((offset) => ({ x: point.x + offset.x, y: visibleY + offset.y }))
+    .filter(({ x, y }) => Math.abs(x) <= corner.x && Math.abs(y) <= corner.y)
     .find((candidate) => isClear(candidate, occupiedPoints, PIN_SIZE));
 }
 
