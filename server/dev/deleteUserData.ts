@@ -6,6 +6,7 @@ const ADDRESS_INDEX_TABLES = [
   'street_segments',
   'street_terms',
   'address_points',
+  'postal_codes',
 ];
 
 /** Empties every table except the address index. TRUNCATE is slower, and deadlocks with reads. */

@@ -11,7 +11,9 @@ await runCommand(async (databaseUrl) => {
   // npm runs a script in the package's directory and keeps the caller's in INIT_CWD.
   const filePaths = args.map((path) => resolve(process.env.INIT_CWD ?? '', path));
   const summaries = await importAddresses(databaseUrl, filePaths, console.error);
-  for (const { name, state, streetCount, houseCount } of summaries) {
-    console.log(`${name}, ${state}: ${streetCount} streets, ${houseCount} house numbers`);
+  for (const { name, state, streetCount, houseCount, postalCodeCount } of summaries) {
+    console.log(
+      `${name}, ${state}: ${streetCount} streets, ${houseCount} house numbers, ${postalCodeCount} postal codes`,
+    );
   }
 });

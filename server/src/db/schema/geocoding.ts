@@ -93,6 +93,25 @@ export const addressPoints = pgTable(
   ],
 );
 
+/** The part of a segment that has one postal code (CEP). */
+export const postalCodes = pgTable(
+  'postal_codes',
+  {
+    /** Eight digits. */
+    code: text().notNull(),
+    segmentId: integer()
+      .notNull()
+      .references(() => streetSegments.id, { onDelete: 'cascade' }),
+    /** The imported rows that gave this code to this segment. A mistyped code has few. */
+    rowCount: integer().notNull(),
+    ...coordinates,
+  },
+  (table) => [
+    primaryKey({ columns: [table.code, table.segmentId] }),
+    index('postal_codes_segment').on(table.segmentId),
+  ],
+);
+
 /** The dictionary for typo correction. A term whose streets were replaced stays and matches none. */
 export const streetTerms = pgTable(
   'street_terms',

@@ -9,7 +9,8 @@ export const geocodingRoutes = [
   defineRoute({
     method: 'get',
     path: '/geocoding/search',
-    summary: 'Search streets, house numbers and cities, preferring those near lat and lng',
+    summary:
+      'Search streets, house numbers, postal codes and cities, preferring those near lat and lng',
     roles: ALL_ROLES,
     input: { query: searchQuerySchema },
     response: createListSchema(geocodingResultSchema),

@@ -21,7 +21,14 @@ export async function readStarterRows(): Promise<AddressRow[]> {
     const center = districts.find((row) => row.district === district);
     if (!center) throw new Error(`district="${district}" is not in starter-districts.csv`);
     const position = { lat: Number(center.lat), lng: Number(center.lng) };
-    return { cityId: LAUNCH_CITY.id, street, district, number: null, ...position };
+    return {
+      cityId: LAUNCH_CITY.id,
+      street,
+      district,
+      number: null,
+      postalCode: null,
+      ...position,
+    };
   });
 }
 

@@ -11,6 +11,7 @@ const COLUMN_NAMES = {
   street: ['street', 'logradouro', 'nomseglogr'],
   number: ['number', 'numero', 'numendereco'],
   district: ['district', 'bairro', 'dsclocalidade'],
+  postalCode: ['postalcode', 'cep'],
   cityCode: ['codmunicipio'],
   city: ['city', 'cidade'],
   state: ['state', 'uf'],

@@ -24,7 +24,7 @@ export function importAddresses(
     });
     // Merges the GIN indexes' pending lists, which every search would otherwise scan.
     await db.execute(sql`
-      vacuum analyze cities, streets, street_segments, address_points, street_terms`);
+      vacuum analyze cities, streets, street_segments, address_points, postal_codes, street_terms`);
     return summaries;
   });
 }

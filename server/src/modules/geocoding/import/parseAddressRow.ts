@@ -14,6 +14,12 @@ const DECIMAL_NUMBER = /^[+-]?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
 const DIGIT_GROUP_SEPARATOR = /(?<=\d)[,\s](?=\d{3}\b)/g;
 // "740", "740-A", or a spreadsheet's "740.0".
 const HOUSE_NUMBER = /^(\d{1,9})(?:[ -]?[a-z]|[.,]0{1,2})?$/i;
+// "01310-100", "CEP 01.310-100", or a spreadsheet's "1310100", "1,310,100" and "1310100.0".
+const POSTAL_CODE = /^\D*(\d{1,2})\W?(\d{3})\W*(\d{3})(?:[.,]0{1,2})?\D*$/;
+// "00000000" and "99999999" stand for an unknown code. No real code starts with "00".
+const PLACEHOLDER_POSTAL_CODE = /^(?:00|(\d)\1{7})/;
+// Only this state has postal codes with a leading zero. Its code starts its cities' ids.
+const SAO_PAULO_STATE_CODE = '35';
 
 export function parseAddressRow(
   cells: string[],
@@ -32,13 +38,15 @@ export function parseAddressRow(
     throw new Error(`street="${getCell('street')}" has no letter or digit`);
   }
   const streetParts = [getCell('streetType'), getCell('streetTitle'), getCell('street')];
+  const cityId = fields.includes('cityCode')
+    ? cityResolver.resolveCode(getCell('cityCode'))
+    : cityResolver.resolveName(getCell('city'), getCell('state'));
   return {
     street: parseName('street', streetParts.join(' ')),
     number: parseHouseNumber(getCell('number')),
     district: parseName('district', getCell('district')) || null,
-    cityId: fields.includes('cityCode')
-      ? cityResolver.resolveCode(getCell('cityCode'))
-      : cityResolver.resolveName(getCell('city'), getCell('state')),
+    cityId,
+    postalCode: parsePostalCode(getCell('postalCode'), cityId),
     lat: parseCoordinate('lat', getCell('lat')),
     lng: parseCoordinate('lng', getCell('lng')),
   };
@@ -60,6 +68,15 @@ function parseHouseNumber(text: string): number | null {
   const digits = number.match(HOUSE_NUMBER)?.[1];
   if (!digits) throw new Error(`number="${text}" is not a house number such as 740, 740A or s/n`);
   return Number(digits) || null;
+}
+
+/** Null for a blank or malformed cell, since the row is still useful without its postal code. */
+function parsePostalCode(text: string, cityId: number): string | null {
+  const code = text.match(POSTAL_CODE)?.slice(1).join('').padStart(8, '0');
+  if (!code || PLACEHOLDER_POSTAL_CODE.test(code)) return null;
+
+  const isMissingDigit = code.startsWith('0') && !String(cityId).startsWith(SAO_PAULO_STATE_CODE);
+  return isMissingDigit ? null : code;
 }
 
 function parseCoordinate(field: keyof typeof BOUNDS, text: string): number {

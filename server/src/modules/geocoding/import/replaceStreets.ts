@@ -3,7 +3,21 @@ import type { Database } from '../../../db/client.js';
 import type { StreetSource } from '../../../db/schema/geocoding.js';
 import { stageNames, stageRows, type AddressRow } from './staging.js';
 
-export type CitySummary = { name: string; state: string; streetCount: number; houseCount: number };
+const STAGED_ROWS_WITH_SEGMENTS = sql`
+  staged_rows staged
+    join staged_names using (city_id, name)
+    join streets using (city_id, search_key)
+    join street_segments segment on segment.street_id = streets.id
+      and segment.name = staged.name
+      and coalesce(segment.district, '') = coalesce(staged.district, '')`;
+
+export type CitySummary = {
+  name: string;
+  state: string;
+  streetCount: number;
+  houseCount: number;
+  postalCodeCount: number;
+};
 
 /** Serialises writers of the address index until the transaction ends. Searches are not blocked. */
 export async function lockAddressIndex(transaction: Database): Promise<void> {
@@ -27,6 +41,7 @@ export async function replaceStreets(
   await insertStreets(transaction);
   await insertSegments(transaction);
   await insertAddressPoints(transaction);
+  await insertPostalCodes(transaction);
   return summarizeCities(transaction);
 }
 
@@ -63,23 +78,33 @@ async function insertAddressPoints(transaction: Database): Promise<void> {
     from (
       select segment.id as segment_id, number,
         percentile_disc(0.5) within group (order by array[staged.lat, staged.lng]) as position
-      from staged_rows staged
-        join staged_names using (city_id, name)
-        join streets using (city_id, search_key)
-        join street_segments segment on segment.street_id = streets.id
-          and segment.name = staged.name
-          and coalesce(segment.district, '') = coalesce(staged.district, '')
+      from ${STAGED_ROWS_WITH_SEGMENTS}
       where number is not null
       group by segment.id, number
     ) buildings`);
 }
 
+async function insertPostalCodes(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    insert into postal_codes (code, segment_id, row_count, lat, lng)
+    select postal_code, segment.id, count(*),
+      avg(staged.lat)::numeric(9, 6), avg(staged.lng)::numeric(9, 6)
+    from ${STAGED_ROWS_WITH_SEGMENTS}
+    where postal_code is not null
+    group by postal_code, segment.id`);
+}
+
 async function summarizeCities(transaction: Database): Promise<CitySummary[]> {
   const { rows } = await transaction.execute<CitySummary>(sql`
-    select name, state, count(*)::integer as "streetCount", sum(house_count)::integer as "houseCount"
-    from cities join streets on city_id = cities.id
-    where cities.id in (select city_id from staged_names)
-    group by cities.id
+    with staged_cities as (
+      select city_id, count(postal_code)::integer as postal_code_count
+      from (select distinct city_id, postal_code from staged_rows) codes
+      group by city_id
+    )
+    select name, state, count(*)::integer as "streetCount",
+      sum(house_count)::integer as "houseCount", postal_code_count as "postalCodeCount"
+    from staged_cities join streets using (city_id) join cities on cities.id = city_id
+    group by cities.id, postal_code_count
     order by name`);
   return rows;
 }

@@ -13,6 +13,7 @@ export interface AddressRow extends Coordinates {
   street: string;
   district: string | null;
   number: number | null;
+  postalCode: string | null;
 }
 
 /** Fills the table `staged_rows`. */
@@ -22,12 +23,13 @@ export async function stageRows(
 ): Promise<void> {
   await transaction.execute(sql`
     create temporary table staged_rows (
-      city_id integer, name text, district text, number integer, lat float8, lng float8
+      city_id integer, name text, district text, number integer, postal_code text,
+      lat float8, lng float8
     ) on commit drop`);
 
   let batch: object[] = [];
-  for await (const { cityId, street, district, number, lat, lng } of rows) {
-    batch.push({ city_id: cityId, name: street, district, number, lat, lng });
+  for await (const { cityId, street: name, district, number, postalCode, lat, lng } of rows) {
+    batch.push({ city_id: cityId, name, district, number, postal_code: postalCode, lat, lng });
     if (batch.length === BATCH_SIZE) {
       await insertBatch(transaction, 'staged_rows', batch);
       batch = [];

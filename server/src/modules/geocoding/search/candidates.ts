@@ -4,12 +4,16 @@ import type { Coordinates } from '../../../utils/geo.js';
 import { SEGMENTS_BY_DISTANCE_SQL, type Scope } from './scope.js';
 import type { Tsqueries } from './tsqueries.js';
 
+/** Every field of a Candidate but its position, from `segment`, `streets` and `cities`. */
+export const CANDIDATE_COLUMNS_SQL = `
+  segment.id as "segmentId", street_id as "streetId", segment.name as street, district,
+  district_count as "districtCount", house_count as "houseCount",
+  city_id as "cityId", cities.name as city, state, street_source = 'starter' as "isStarter"`;
+
 // Both statements take $1 lat and $2 lng, and yield every segment of the streets they select.
 function buildCandidatesSql(streetIdsSql: string): string {
   return `
-    select segment.id as "segmentId", street_id as "streetId", segment.name as street, district,
-      segment.lat, segment.lng, district_count as "districtCount", house_count as "houseCount",
-      city_id as "cityId", cities.name as city, state, street_source = 'starter' as "isStarter"
+    select ${CANDIDATE_COLUMNS_SQL}, segment.lat, segment.lng
     from streets
       join street_segments segment on street_id = streets.id
       join cities on cities.id = city_id

@@ -73,5 +73,9 @@ function isRedundant(match: Match & NearestHouse, closer: Match & NearestHouse):
 
   const distanceKm = calculateDistanceKm(closer, match);
   if (match.numberGap <= MAX_NUMBER_GAP) return distanceKm <= SAME_LOCATION_KM;
-  return !match.isDistrictNamed || distanceKm <= ADJACENT_DISTRICT_KM;
+
+  // One avenue continues from `match` to `closer` when their numbers account for the distance.
+  const numberedDistanceKm =
+    match.numberGap === NO_HOUSE_GAP ? 0 : (match.numberGap - closer.numberGap) / 1000;
+  return !match.isDistrictNamed || distanceKm <= numberedDistanceKm + ADJACENT_DISTRICT_KM;
 }

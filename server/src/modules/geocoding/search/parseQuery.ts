@@ -1,22 +1,16 @@
-import { NO_HOUSE_NUMBER, removeThousandsSeparators } from '../text/houseNumbers.js';
+import { NO_HOUSE_NUMBER } from '../text/houseNumbers.js';
 import { extractTerms, foldSpelling, type Term } from '../text/terms.js';
+import { HOUSE_NUMBER, splitQuery } from './splitQuery.js';
 
 // These bound the work of one query.
 const MAX_TERM_COUNT = 20;
 const MAX_NUMBER_COUNT = 4;
 // In "Rua Projetada 1, 200" the house is probably 200.
 const SECOND_NUMBER_COST = 0.6;
+const LEAD_IN_COST = 0.5;
 
-const POSTAL_CODE = /(?:\bcep\W*)?(?<!\d)\d{2}\.?\d{3}-?\d{3}(?!\d)/gi;
-const COMPLEMENT =
-  /(?<!\p{L})(?:ap(?:t[oº]?|artamento)?|bl(?:oco)?|casa|sala|loja)(?:[.\s]*\d+[a-z]?|[.\s]+[a-z])(?![\p{L}\d])|\d+[º°o] ?andar/giu;
-const NO_NUMBER = /(?<!\p{L})(?:s[/.]?n[º°o]?|sem n[uú]mero)(?!\p{L})/iu;
-// A bare "n" as the second word is a name: "Rua N 45".
-const NUMBER_MARKER = /(?:(?<!\p{L})n(?:\.?[º°]|r?o|r|[uú]m(?:ero)?)|(?<=\S \S+ )n)[.: ]*(?=\d)/giu;
-// Words can lead up to the street: "moro na Rua Sarmento Leite", "Endereço: Av. Ipiranga".
-const SEPARATOR = /[,;:]| bairro(?= )| na (?=(?:r|rua|av|avenida)[. ]+\S)/i;
-// Not the digits of a name such as "B3" or "1º".
-const HOUSE_NUMBER = /(?<!\d| [a-z])\d{1,6}(?:-?[a-z](?![\p{L}\d]))?(?![\dºª°])/giu;
+const STREET_START =
+  /(?<![\p{L}\d])(?:r|rua|av|avenida|acesso|alameda|beco|estr|estrada|pra[cç]a|rod|rodovia|tv|trav|travessa)[. ]+\S/iu;
 
 export interface QueryTerm extends Term {
   /** The folded spelling, when the word may be half-typed or mistyped. Null for an exact word. */
@@ -35,35 +29,44 @@ export interface Interpretation {
 
 /** Returns no interpretation for a query without a letter or digit. */
 export function parseQuery(query: string): Interpretation[] {
-  const parts = splitQuery(query);
+  const { parts, hasNoNumber } = splitQuery(query);
   // The street usually comes first, but not in "Porto Alegre, Rua da República".
-  const typedIndex = parts.findIndex((part) => /^(?:r|rua|av|avenida)[. ]+\S/i.test(part));
-  const [streetText = ''] = parts.splice(Math.max(typedIndex, 0), 1);
-  const localityText = parts.join(' ');
+  const streetIndex = parts.findIndex((part) => part.search(STREET_START) === 0);
+  if (streetIndex !== -1) return interpretParts(parts, streetIndex, hasNoNumber);
 
-  const separateNumber = parts.find((part) => /^\d/.test(part))?.match(HOUSE_NUMBER)?.[0];
-  const number = NO_NUMBER.test(query) ? NO_HOUSE_NUMBER : separateNumber;
+  // The words before a street type may be a lead-in ("moro na Rua X") or a name ("2ª Travessa X").
+  const text = parts.join(',');
+  const startIndex = text.search(STREET_START);
+  const partsAfterLeadIn = startIndex === -1 ? [] : text.slice(startIndex).split(',');
+  return [
+    ...interpretParts(parts, 0, hasNoNumber),
+    ...addCost(interpretParts(partsAfterLeadIn, 0, hasNoNumber), LEAD_IN_COST),
+  ];
+}
+
+export function addCost(interpretations: Interpretation[], cost: number): Interpretation[] {
+  return interpretations.map((item) => ({ ...item, cost: item.cost + cost }));
+}
+
+function interpretParts(
+  parts: string[],
+  streetIndex: number,
+  hasNoNumber: boolean,
+): Interpretation[] {
+  const streetText = parts[streetIndex] ?? '';
+  const otherParts = parts.toSpliced(streetIndex, 1);
+  const localityText = otherParts.join(' ');
+
+  const separateNumber = otherParts.find((part) => /^\d/.test(part))?.match(HOUSE_NUMBER)?.[0];
+  const number = hasNoNumber ? NO_HOUSE_NUMBER : separateNumber;
   const inlineInterpretations = [...streetText.matchAll(HOUSE_NUMBER)]
     .slice(0, MAX_NUMBER_COUNT)
     .map((match) => splitAtNumber(streetText, match, localityText))
-    .filter(({ streetTerms }) => streetTerms.some(canNameStreet))
-    .map((interpretation) => ({ ...interpretation, cost: number ? SECOND_NUMBER_COST : 0 }));
-  return [buildInterpretation(streetText, number, localityText), ...inlineInterpretations].filter(
-    ({ streetTerms }) => streetTerms.length > 0,
-  );
-}
-
-function splitQuery(query: string): string[] {
-  const text = removeThousandsSeparators(query.replaceAll(/\s+/g, ' ').replaceAll(POSTAL_CODE, ','))
-    // In "Av, Ipiranga" the comma is a mistyped period.
-    .replace(/^(r|rua|av|avenida),/i, '$1 ')
-    .replaceAll(COMPLEMENT, ',')
-    .replace(NO_NUMBER, ',')
-    .replaceAll(NUMBER_MARKER, ',');
-  return text
-    .split(SEPARATOR)
-    .map((part) => part.trim())
-    .filter((part) => /[\p{L}\d]/u.test(part));
+    .filter(({ streetTerms }) => streetTerms.some(canNameStreet));
+  return [
+    buildInterpretation(streetText, number, localityText),
+    ...addCost(inlineInterpretations, number ? SECOND_NUMBER_COST : 0),
+  ].filter(({ streetTerms }) => streetTerms.length > 0);
 }
 
 function canNameStreet({ role, value }: Term): boolean {

@@ -18,6 +18,8 @@ const UNMATCHED_TERM_COSTS: Record<TermRole, number> = {
 const UNSEPARATED_LOCALITY_COST = 0.5;
 const DISTRICT_BONUS = 0.45;
 const CITY_BONUS = 0.45;
+// Under the cost of an unmatched name, since people misremember a postal code more than a street.
+const POSTAL_CODE_BONUS = 0.8;
 const OUT_OF_SCOPE_COST = 0.25;
 const DISTANCE_WEIGHT = 0.1;
 const DISTANCE_SCALE_KM = 2;
@@ -88,13 +90,18 @@ function scoreCandidate(
 
 function calculateLocationCost(
   candidate: Candidate,
-  { districtShare, isCityNamed }: LocalityMatch,
-  { origin }: Scope,
+  locality: LocalityMatch,
+  { origin, postalArea }: Scope,
 ): number {
+  const isCityNamed = locality.isCityNamed || candidate.cityId === postalArea?.city.id;
+  const hasPostalCode = postalArea?.segments.some(
+    ({ segmentId }) => segmentId === candidate.segmentId,
+  );
   const maxDistanceKm = isCityNamed ? NAMED_CITY_DISTANCE_KM : Infinity;
   const distanceKm = Math.min(calculateDistanceKm(origin, candidate), maxDistanceKm);
   const bonus =
-    DISTRICT_BONUS * districtShare +
+    DISTRICT_BONUS * locality.districtShare +
+    (hasPostalCode ? POSTAL_CODE_BONUS : 0) +
     (isCityNamed ? CITY_BONUS : 0) +
     PROMINENCE_WEIGHT * Math.log(candidate.districtCount * (1 + candidate.houseCount));
   return DISTANCE_WEIGHT * Math.log1p(distanceKm / DISTANCE_SCALE_KM) - bonus;

@@ -5,7 +5,7 @@ import { definePreparedQuery } from '../../../db/queries.js';
 import { streetTerms } from '../../../db/schema/geocoding.js';
 import { extractTerms } from '../text/terms.js';
 import { CONNECTIVES } from '../text/vocabulary.js';
-import { parseQuery, type Interpretation } from './parseQuery.js';
+import { addCost, parseQuery, type Interpretation } from './parseQuery.js';
 
 const RESPACING_COST = 0.45;
 const MIN_PART_LENGTH = 2;
@@ -41,14 +41,14 @@ export async function findRespacedInterpretations(
   const values = [...new Set(respacings.flatMap((respacing) => respacing.values))];
   const rows = await getKnownTermsQuery(db).execute({ values });
   const knownValues = new Set(rows.map(({ value }) => value));
-  return respacings
+  const interpretations = respacings
     .filter((respacing) => respacing.values.every((value) => knownValues.has(value)))
     .sort((a, b) => getShortestWordLength(b) - getShortestWordLength(a))
     .slice(0, MAX_RESPACING_COUNT)
     .flatMap(({ textBefore, newWords, textAfter }) =>
       parseQuery(textBefore + newWords.join(' ') + textAfter),
-    )
-    .map((interpretation) => ({ ...interpretation, cost: interpretation.cost + RESPACING_COST }));
+    );
+  return addCost(interpretations, RESPACING_COST);
 }
 
 function listRespacings(query: string): Respacing[] {
@@ -73,8 +73,9 @@ function listSplits(word: string): string[][] {
     const [head, tail] = [word.slice(0, index), word.slice(index).toLowerCase()];
     for (const connective of ['', ...CONNECTIVES].filter((text) => tail.startsWith(text))) {
       const lastWord = tail.slice(connective.length);
-      if (lastWord.length >= MIN_PART_LENGTH)
+      if (lastWord.length >= MIN_PART_LENGTH) {
         splits.push([`${head} ${connective}`.trim(), lastWord]);
+      }
     }
   }
   return splits;

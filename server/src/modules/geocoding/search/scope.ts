@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { Coordinates } from '../../../utils/geo.js';
 import { buildSearchKey, type Term } from '../text/terms.js';
 import type { Interpretation } from './parseQuery.js';
+import type { PostalArea } from './postalArea.js';
 
 const MAX_CITY_NAME_TERM_COUNT = 5;
 // About 55 km, which spans a metropolitan area.
@@ -34,14 +35,16 @@ export interface Scope {
   origin: Coordinates;
   /** The cities around `origin`, and `namedCityIds`. */
   cityIds: number[];
-  /** The cities whose name follows the street in the query. */
+  /** The cities that the query names after the street, or by its postal code. */
   namedCityIds: number[];
+  postalArea: PostalArea | null;
 }
 
 export async function findScope(
   pool: pg.Pool,
   interpretations: Interpretation[],
   origin: Coordinates,
+  postalArea: PostalArea | null,
 ): Promise<Scope> {
   const cityKeys = interpretations.flatMap(({ streetTerms, localityTerms }) => {
     const nameIndex = streetTerms.findIndex((term) => term.role === 'name');
@@ -52,8 +55,10 @@ export async function findScope(
     text: SCOPE_SQL,
     values: [origin.lat, origin.lng, [...new Set(cityKeys)]],
   });
+  if (postalArea) rows.push({ id: postalArea.city.id, isNamed: true });
   return {
     origin,
+    postalArea,
     cityIds: [...new Set(rows.map(({ id }) => id))],
     namedCityIds: rows.filter(({ isNamed }) => isNamed).map(({ id }) => id),
   };

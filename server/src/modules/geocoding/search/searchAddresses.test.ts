@@ -14,6 +14,10 @@ beforeAll(async () => {
     `${LIMA_E_SILVA},100,Centro Histórico,Porto Alegre,RS,-30.035,-51.225`,
     `${LIMA_E_SILVA},740,Cidade Baixa,Porto Alegre,RS,-30.039,-51.221`,
     `${LIMA_E_SILVA},1200,Cidade Baixa,Porto Alegre,RS,-30.042,-51.218`,
+    'Estrada do Varejão,100,Lami,Porto Alegre,RS,-30.22,-51.09',
+    'Estrada do Varejão,4000,Extrema,Porto Alegre,RS,-30.22,-51.05',
+    'Rua Ponta da Pelota,,Ipanema,Porto Alegre,RS,-30.14,-51.22',
+    'Rua Barão da Torre,,Ipanema,Porto Alegre,RS,-30.141,-51.22',
     'Rua General Neto,,Floresta,Porto Alegre,RS,-30.024,-51.209',
     'Rua General João Telles,,Bom Fim,Porto Alegre,RS,-30.032,-51.212',
     'Rua das Araras,,Partenon,Porto Alegre,RS,-30.071,-51.17',
@@ -106,6 +110,10 @@ describe('house numbers', () => {
     'Porto Alegre, Rua Lima e Silva, 1200',
     'moro na rua lima e silva 1200',
     'Endereço de entrega: Rua Lima e Silva, 1200',
+    'Oi! Meu endereço é Rua Lima e Silva, 1200, apto 302',
+    '[14:32, 09/01/2027] Mãe: lima e silva 1200',
+    'Rua: Lima e Silva N°: 1200 Bairro: Cidade Baixa',
+    'Shopping Nova Olaria - R. Gen. Lima e Silva, 1200 https://maps.app.goo.gl/a1B2c3',
     'R. Gen. Lima e Silva, 1200 - Cidade Baixa, Porto Alegre - RS, 90050-100, Brasil',
   ])('finds the door of %j', async (query) => {
     const [result] = await searchAddresses(query);
@@ -130,6 +138,12 @@ describe('house numbers', () => {
     expect(results).toMatchObject([{ district: 'Cidade Baixa' }]);
   });
 
+  it('corrects a typed district that is kilometres from the number along one street', async () => {
+    const results = await searchAddresses('Estrada do Varejão, 4000, Lami');
+
+    expect(results).toMatchObject([{ district: 'Extrema', precision: 'house' }]);
+  });
+
   it('lists each separate street of one name that has the number', async () => {
     const results = await searchAddresses('rua c 45');
 
@@ -141,6 +155,10 @@ describe('house numbers', () => {
     ['rua 20 15', 'Rua 20', '15'],
     ['acesso b3 49', 'Acesso B3', '49'],
     ['rua lima apto 302', 'Rua Lima', null],
+    ['rua lima quadra 3 lote 12', 'Rua Lima', null],
+    ['Condomínio Azenha, Travessa Alberto Reis, 12', 'Travessa Doutor Alberto Reis', '12'],
+    ['lima e silva 100 esquina av azenha', LIMA_E_SILVA, '100'],
+    ['rua barão da torre 500', 'Rua Barão da Torre', '500'],
     ['rua lima s/nº', 'Rua Lima', 's/n'],
     ['rua lima 74A', 'Rua Lima', '74A'],
   ])('splits %j into %s and %s', async (query, street, number) => {
@@ -197,9 +215,9 @@ describe('locality', () => {
     expect(result.street).toBe('Rua dos Bancários');
   });
 
-  it('returns a city for its name', async () => {
-    const [result] = await searchAddresses('canoas');
+  it.each(['pelotas', 'Pelotas - RS, 96010-000'])('returns the city for %j', async (query) => {
+    const [result] = await searchAddresses(query);
 
-    expect(result).toMatchObject({ street: null, city: 'Canoas', precision: 'city' });
+    expect(result).toMatchObject({ street: null, city: 'Pelotas', precision: 'city' });
   });
 });
