@@ -110,15 +110,47 @@ test('addresses: search, pin and details', async ({ openApp }) => {
   await captureScreen(page, 'address-search-results');
 
   const street = pickSample('Osório, 740', 'Kubitschek de Oliveira, 2200');
-  await getField(page, 'addresses.search.label').fill(`${street}, Pelotas`);
+  await getField(page, 'addresses.search.label').fill(`${street}, Apt 51, Pelotas`);
   await page.getByRole('button', { name: new RegExp(`${street}.*Pelotas`) }).click();
   await captureScreen(page, 'address-pin');
   await movePin(page, { x: -30, y: 110 });
   await expect(page.getByText(getText('addresses.pin.near', { streetLine: '' }))).toBeVisible();
   await captureScreen(page, 'address-pin-moved');
   await getButton(page, 'addresses.pin.confirm').click();
-  await getField(page, 'addresses.form.complement').fill('Apt 51');
-  await captureScreen(page, 'address-form');
+  await captureWithHeading(page, 'addresses.form.title', 'address-form');
+});
+
+test('addresses: postal code and number, without a map', async ({ openApp }) => {
+  await runServerCommand('importSampleAddresses');
+  const page = await openApp(await createBuyerWithoutAddress(), { device: { hasMap: false } });
+  await getButton(page, 'home.firstAddress.action').click();
+  await captureWithHeading(page, 'addresses.search.introTitle', 'address-no-map-start');
+
+  await getField(page, 'addresses.search.label').fill('90010-1');
+  await expect(page.getByText(getText('addresses.postalCode.incomplete.title'))).toBeVisible();
+  await captureScreen(page, 'address-postal-code-incomplete');
+  await getField(page, 'addresses.search.label').fill('90010-150');
+  await expect(page.getByText(getText('addresses.postalCode.unknown.title'))).toBeVisible();
+  await captureScreen(page, 'address-postal-code-unknown');
+
+  await page.getByRole('button', { name: getText('addresses.search.manualTitle') }).click();
+  await page.getByRole('button', { name: 'Porto Alegre' }).click();
+  await captureWithHeading(page, 'addresses.form.title', 'address-no-map-form-manual');
+  await getButton(page, 'common.back').click();
+  await expect(getHeading(page, 'addresses.city.title')).toBeVisible();
+  await getButton(page, 'common.back').click();
+
+  await getField(page, 'addresses.search.label').fill(pickSample('96020-000', '96080-000'));
+  await expect(page.getByRole('button', { name: 'Pelotas' })).toBeVisible();
+  await captureScreen(page, 'address-postal-code-found');
+  await page.getByRole('button', { name: 'Pelotas' }).click();
+  await captureWithHeading(page, 'addresses.number.title', 'address-number');
+  await getButton(page, 'common.continue').click();
+  await expect(page.getByText(getText('addresses.form.numberError'))).toBeVisible();
+  await captureScreen(page, 'address-number-error');
+  await getField(page, 'addresses.number.label').fill(pickSample('740', '2200'));
+  await getButton(page, 'common.continue').click();
+  await captureWithHeading(page, 'addresses.form.title', 'address-no-map-form');
 });
 
 test('addresses: a street that the index lacks', async ({ openApp }) => {

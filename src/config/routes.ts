@@ -6,12 +6,19 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export interface AddressDraft {
   street: string;
   number: string;
+  complement: string;
   district: string;
   city: string;
   state: string;
   lat: number;
   lng: number;
 }
+
+type LocatedDraft = {
+  draft: AddressDraft;
+  /** What the draft's position locates. */
+  precision: 'house' | 'street' | 'district' | 'city';
+};
 
 /** The tabs of every role. Each role's navigator registers its own. */
 export type TabParamList = {
@@ -57,7 +64,8 @@ export type StackParamList = {
   Addresses: undefined;
   AddressSearch: undefined;
   AddressCity: { searchText: string };
-  AddressPin: { draft: AddressDraft; precision: 'house' | 'street' | 'district' | 'city' };
+  AddressNumber: LocatedDraft;
+  AddressPin: LocatedDraft;
   AddressForm: { draft: AddressDraft; addressId?: string };
 
   // Orders

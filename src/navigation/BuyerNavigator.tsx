@@ -4,6 +4,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressCityScreen } from '../screens/addresses/AddressCityScreen';
 import { AddressesScreen } from '../screens/addresses/AddressesScreen';
 import { AddressFormScreen } from '../screens/addresses/AddressFormScreen';
+import { AddressNumberScreen } from '../screens/addresses/AddressNumberScreen';
 import { AddressPinScreen } from '../screens/addresses/AddressPinScreen';
 import { AddressSearchScreen } from '../screens/addresses/AddressSearchScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
@@ -28,6 +29,7 @@ export function BuyerNavigator(): ReactNode {
       <Stack.Screen name="Addresses" component={AddressesScreen} />
       <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
       <Stack.Screen name="AddressCity" component={AddressCityScreen} />
+      <Stack.Screen name="AddressNumber" component={AddressNumberScreen} />
       <Stack.Screen name="AddressPin" component={AddressPinScreen} />
       <Stack.Screen name="AddressForm" component={AddressFormScreen} />
       <Stack.Screen name="SellerReviews" component={SellerReviewsScreen} />

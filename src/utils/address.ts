@@ -1,7 +1,7 @@
 import { joinDetails } from './text';
 
 /** A search result, a draft or an order's snapshot can lack any of these. */
-type AddressParts = Partial<
+export type AddressParts = Partial<
   Record<'street' | 'number' | 'complement' | 'district' | 'city' | 'state', string | null>
 >;
 

@@ -1,4 +1,10 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { readData, type ApiClient } from '../../services/api/client';
 import type { GeocodingResult } from '../../services/api/schema';
 import type { Coordinates } from '../../utils/geo';
@@ -23,6 +29,20 @@ export function useAddressSearch(
     queryKey: ['geocoding', 'search', query],
     queryFn: async () =>
       (await readData(api.GET('/geocoding/search', { params: { query } }))).items,
+  });
+}
+
+type House = Coordinates & Record<'street' | 'number' | 'district' | 'city', string>;
+
+/** Locates a number on a street that a search found. Undefined if the street is not found again. */
+export function useLocateHouse(): UseMutationResult<GeocodingResult | undefined, Error, House> {
+  const { api } = useServices();
+  return useMutation({
+    async mutationFn({ street, number, district, city, lat, lng }) {
+      const query = { query: `${street}, ${number}, ${district}`, lat, lng };
+      const { items } = await readData(api.GET('/geocoding/search', { params: { query } }));
+      return items.find((result) => result.street === street && result.city === city);
+    },
   });
 }
 

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getAddressIcon } from '../../features/addresses/addressKinds';
 import type { Address } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { formatDetailLine, formatStreetLine } from '../../utils/address';
 import { AddressOptions } from './AddressOptions';
 
@@ -20,6 +21,7 @@ interface AddressCardProps {
 
 export function AddressCard({ address, isSelected, onSelect }: AddressCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   return (
@@ -30,7 +32,12 @@ export function AddressCard({ address, isSelected, onSelect }: AddressCardProps)
         onPress={onSelect}
         className="flex-1 flex-row items-center gap-3 py-4 pl-4"
       >
-        <IconTile icon={getAddressIcon(address.label)} tone={isSelected ? 'primary' : 'neutral'} />
+        {!isNarrowScreen && (
+          <IconTile
+            icon={getAddressIcon(address.label)}
+            tone={isSelected ? 'primary' : 'neutral'}
+          />
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="subtitle" className="shrink">

@@ -6,9 +6,10 @@ import type { ScreenProps } from '../../config/routes';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
 import { useCitySearch } from '../../hooks/queries/geocoding';
-import { createManualDraft } from './addressDraft';
+import { createDraft } from './addressDraft';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { parseSearchText } from './searchText';
 import { useStartDraft } from './useStartDraft';
 
 export function AddressCityScreen({ route }: ScreenProps<'AddressCity'>): ReactNode {
@@ -16,6 +17,7 @@ export function AddressCityScreen({ route }: ScreenProps<'AddressCity'>): ReactN
   const [cityText, setCityText] = useState('');
   const query = useCitySearch(cityText);
   const startDraft = useStartDraft();
+  const typedParts = parseSearchText(route.params.searchText);
 
   return (
     <Screen title={t('addresses.city.title')}>
@@ -24,9 +26,7 @@ export function AddressCityScreen({ route }: ScreenProps<'AddressCity'>): ReactN
         <View>
           <SearchResults
             query={query}
-            onSelect={(city) =>
-              startDraft(createManualDraft(city, route.params.searchText), 'city')
-            }
+            onSelect={(city) => startDraft(createDraft({ ...city, ...typedParts }), 'city')}
             emptyState={
               <EmptyState
                 artwork="map"

@@ -20,6 +20,7 @@ const ADDRESS_SCREENS: (keyof StackParamList)[] = [
   'Addresses',
   'AddressSearch',
   'AddressCity',
+  'AddressNumber',
   'AddressPin',
   'AddressForm',
 ];

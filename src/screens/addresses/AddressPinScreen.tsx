@@ -83,10 +83,11 @@ function PinHint({ mustMovePin, nearbyStreetLine }: PinHintProps): ReactNode {
   const color = mustMovePin ? 'warning' : 'textMuted';
   const instruction = t(mustMovePin ? 'addresses.pin.approximate' : 'addresses.pin.hint');
 
+  // The minimum height holds two lines at the largest font scale.
   return (
     <View
       aria-live="polite"
-      className={`min-h-[50px] flex-row items-center gap-2.5 rounded-tile px-3 py-2 ${mustMovePin ? 'bg-warningContainer' : 'bg-surfaceVariant'}`}
+      className={`min-h-14 flex-row items-center gap-2.5 rounded-tile px-3 ${mustMovePin ? 'bg-warningContainer' : 'bg-surfaceVariant'}`}
     >
       <Icon name={nearbyStreetLine ? 'location-outline' : 'move'} size={18} color={color} />
       <Text variant="caption" color={color} numberOfLines={2} className="flex-1">

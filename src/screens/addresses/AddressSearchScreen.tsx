@@ -1,20 +1,16 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import type { ScreenProps } from '../../config/routes';
 import { Screen } from '../../features/screen/Screen';
 import { ScreenScroll } from '../../features/screen/ScreenScroll';
-import { useSelectedAddress } from '../../hooks/queries/addresses';
-import { useAddressSearch } from '../../hooks/queries/geocoding';
 import { usePlatform } from '../../platform/PlatformContext';
-import { createDraft } from './addressDraft';
 import { CurrentLocationCard } from './CurrentLocationCard';
 import { SearchField } from './SearchField';
-import { SearchResults } from './SearchResults';
-import { useStartDraft } from './useStartDraft';
+import { StreetResults } from './StreetResults';
 
 export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +18,11 @@ export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>
   const inputRef = useRef<TextInput>(null);
   const [searchText, setSearchText] = useState('');
   const hasText = searchText.trim() !== '';
+
+  function restartSearch(): void {
+    setSearchText('');
+    inputRef.current?.focus();
+  }
 
   return (
     <Screen title={t('addresses.add')}>
@@ -33,9 +34,9 @@ export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>
       />
       <ScreenScroll>
         {hasText ? (
-          <StreetResults searchText={searchText} />
+          <StreetResults searchText={searchText} onRestart={restartSearch} />
         ) : (
-          <CurrentLocationCard onTypeAddress={() => inputRef.current?.focus()} />
+          <CurrentLocationCard onTypeAddress={restartSearch} />
         )}
         <Card className="px-4 py-3">
           <ListRow
@@ -57,29 +58,5 @@ export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>
         )}
       </ScreenScroll>
     </Screen>
-  );
-}
-
-function StreetResults({ searchText }: { searchText: string }): ReactNode {
-  const { t } = useTranslation();
-  const query = useAddressSearch(searchText, useSelectedAddress());
-  const startDraft = useStartDraft();
-
-  // The View stops an empty state from growing and pushing the next card under the keyboard.
-  return (
-    <View>
-      <SearchResults
-        query={query}
-        onSelect={(result) => startDraft(createDraft(result), result.precision)}
-        emptyState={
-          <EmptyState
-            artwork="map"
-            size={88}
-            title={t('addresses.search.emptyTitle')}
-            message={t('addresses.search.emptyMessage')}
-          />
-        }
-      />
-    </View>
   );
 }

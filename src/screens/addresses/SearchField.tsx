@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 
-const MAX_QUERY_LENGTH = 150;
+const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
   ref?: Ref<TextInput>;

@@ -50,6 +50,76 @@ describe('search', () => {
   });
 });
 
+describe('postal code', () => {
+  it('says that a half-typed code has 8 digits', async () => {
+    await renderScreen('AddressSearch');
+
+    await fillField('Search street and number', '90010-1');
+
+    expect(await screen.findByText('A CEP has 8 digits')).toBeOnTheScreen();
+  });
+
+  it('says that the index lacks a code', async () => {
+    mockRoute('GET /geocoding/search', { items: [] });
+    await renderScreen('AddressSearch');
+
+    await fillField('Search street and number', '90010-150');
+
+    expect(await screen.findByText("We don't have this CEP yet")).toBeOnTheScreen();
+  });
+
+  it('is cleared by "Search by street"', async () => {
+    await renderScreen('AddressSearch');
+    await fillField('Search street and number', '90010-1');
+
+    await pressButton('Search by street');
+
+    expect(screen.getByLabelText('Search street and number')).toHaveDisplayValue('');
+  });
+});
+
+describe('number step', () => {
+  async function selectStreetWithoutNumber() {
+    const street = buildGeocodingResult({ number: null, precision: 'street' });
+    mockRoute('GET /geocoding/search', { items: [street] });
+    await renderScreen('AddressSearch', { platform: { MapView: null } });
+    await fillField('Search street and number', '90050-100');
+    await pressButton(/Rua General Lima e Silva/);
+  }
+
+  async function saveWithNumber(number) {
+    const createAddress = mockRoute('POST /addresses', buildAddress());
+    await fillField('House or building number', number);
+    await pressButton('Continue');
+    await pressButton('Save address');
+    await screen.findByText('Address saved');
+    return createAddress.mock.lastCall[0].body;
+  }
+
+  it("moves the address to the number's position", async () => {
+    await selectStreetWithoutNumber();
+    mockRoute('GET /geocoding/search', { items: [buildGeocodingResult(MOVED_POSITION)] });
+
+    expect(await saveWithNumber('740')).toMatchObject({ number: '740', ...MOVED_POSITION });
+  });
+
+  it('ignores that number on another street', async () => {
+    await selectStreetWithoutNumber();
+    const otherHouse = buildGeocodingResult({ street: 'Rua Lima', ...MOVED_POSITION });
+    mockRoute('GET /geocoding/search', { items: [otherHouse] });
+
+    expect(await saveWithNumber('740')).toMatchObject(DRAFT);
+  });
+
+  it('accepts an address without a number', async () => {
+    await selectStreetWithoutNumber();
+
+    await pressButton('My address has no number');
+
+    expect(await screen.findByLabelText('Number')).toHaveDisplayValue('s/n');
+  });
+});
+
 describe('pin step', () => {
   it('refuses an approximate position that the buyer has not moved', async () => {
     await renderScreen('AddressPin', { params: { draft: DRAFT, precision: 'street' } });
@@ -92,6 +162,16 @@ describe('pin step', () => {
 });
 
 describe('form', () => {
+  it('starts with the complement typed in the search', async () => {
+    await renderScreen('AddressSearch');
+    await fillField('Search street and number', 'lima 740 apto 302 bloco B');
+    await pressButton(/Rua General Lima e Silva/);
+
+    await pressButton('Confirm location');
+
+    expect(await screen.findByLabelText('Complement')).toHaveDisplayValue('apto 302, bloco B');
+  });
+
   it('keeps its input when the pin is moved again', async () => {
     const createAddress = mockRoute('POST /addresses', buildAddress());
     await renderScreen('AddressForm', { params: { draft: DRAFT } });

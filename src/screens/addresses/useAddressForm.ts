@@ -19,7 +19,6 @@ import { STATE_CODES } from './states';
 export const NO_HOUSE_NUMBER = 's/n';
 
 interface AddressFormValues extends Omit<AddressDraft, 'lat' | 'lng'> {
-  complement: string;
   deliveryInstructions: string;
   kind: AddressKind;
   customLabel: string;
@@ -29,11 +28,15 @@ interface AddressFormValues extends Omit<AddressDraft, 'lat' | 'lng'> {
 export type AddressFormOutput = Omit<AddressInput, 'lat' | 'lng'>;
 export type AddressForm = UseFormReturn<AddressFormValues, unknown, AddressFormOutput>;
 
+export function createHouseNumberSchema(t: TFunction): z.ZodString {
+  return createOptionalTextSchema(t, 20).min(1, t('addresses.form.numberError'));
+}
+
 function createSchema(t: TFunction): z.ZodType<AddressFormOutput, AddressFormValues> {
   return z
     .object({
       street: createRequiredTextSchema(t, 150),
-      number: createOptionalTextSchema(t, 20).min(1, t('addresses.form.numberError')),
+      number: createHouseNumberSchema(t),
       complement: createOptionalTextSchema(t, 100),
       district: createRequiredTextSchema(t, 100),
       city: createRequiredTextSchema(t, 100),
@@ -71,7 +74,6 @@ export function useAddressForm(
     resolver: zodResolver(createSchema(t)),
     defaultValues: {
       ...draftFields,
-      complement: editedAddress?.complement ?? '',
       deliveryInstructions: editedAddress?.deliveryInstructions ?? '',
       kind,
       customLabel: editedAddress && kind === 'other' ? editedAddress.label : '',

@@ -21,7 +21,7 @@ export const addresses = {
     label: 'Search street and number',
     clear: 'Clear search',
     introTitle: 'Where should we deliver?',
-    introMessage: 'Try something like “Av. Ipiranga 1200”.',
+    introMessage: 'Try something like “Av. Ipiranga 1200”, or your postal code (CEP).',
     emptyTitle: 'No street found',
     emptyMessage: 'Check the spelling, or add it below.',
     resultCount_zero: 'No results',
@@ -30,6 +30,22 @@ export const addresses = {
     manualTitle: "Can't find your street?",
     manualWithMap: 'Mark your door on the map',
     manualWithoutMap: 'Type the address yourself',
+  },
+  postalCode: {
+    incomplete: {
+      title: 'A CEP has 8 digits',
+      message: "Type all of them, or your street's name.",
+    },
+    unknown: {
+      title: "We don't have this CEP yet",
+      message: "Type your street's name and the number instead.",
+    },
+    searchByStreet: 'Search by street',
+  },
+  number: {
+    title: "What's the number?",
+    label: 'House or building number',
+    hint: 'Apartment and block come later.',
   },
   city: {
     title: 'Choose your city',
@@ -70,7 +86,7 @@ export const addresses = {
     question: 'Is this your door?',
     instruction: 'Drag the map to your door',
     hint: 'Move the map until the pin is on your door',
-    approximate: 'This position is approximate. Move the map until the pin is on your door.',
+    approximate: 'Approximate position. Move the map to your door.',
     near: 'The pin is near {{streetLine}}',
     resolving: 'Finding the street…',
     unnamed: 'Your point on the map',
