@@ -27,7 +27,9 @@ export async function createCityResolver(db: Database): Promise<CityResolver> {
 
   return {
     resolveCode(code) {
-      if (ids.has(Number(code))) return Number(code);
+      // A spreadsheet may group the digits: "3.550.308".
+      const id = Number(code.replaceAll(/[.,\s]/g, ''));
+      if (ids.has(id)) return id;
       throw new Error(`COD_MUNICIPIO="${code}" is not a municipality's 7-digit IBGE code`);
     },
     resolveName(name, state) {

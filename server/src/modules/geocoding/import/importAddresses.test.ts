@@ -97,6 +97,12 @@ describe('layouts', () => {
     expect(await getIndexRows()).toMatchObject([{ street: 'Rua Brasil', number: null }]);
   });
 
+  it('reads an IBGE code with thousands separators', async () => {
+    const [summary] = await importCnefeRows('1;4.304.606;;CENTRO;RUA;;BRASIL;0;-29.92;-51.18');
+
+    expect(summary.name).toBe('Canoas');
+  });
+
   it("keeps the median position of a building's dwellings", async () => {
     await importRows(ROW, ROW.replace('-29.92', '-29.5'), ROW.replace('-29.92', '-29.921'));
 
