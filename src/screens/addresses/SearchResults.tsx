@@ -85,8 +85,9 @@ function HighlightedStreet({
 }: GeocodingResult & { street: string }): ReactNode {
   // The capture group keeps the separators in the result.
   const parts = street.split(/([\s.,\-/()]+)/);
+  const isPostalCodeMatch = matchedWords.length === 0;
   return (
-    <Text>
+    <Text variant={isPostalCodeMatch ? 'bodyStrong' : 'body'}>
       {parts.map((part, index) =>
         matchedWords.includes(part) ? (
           <Text key={index} variant="bodyStrong">

@@ -38,7 +38,7 @@ export const addresses = {
     },
     unknown: {
       title: "We don't have this CEP yet",
-      message: "Type your street's name and the number instead.",
+      message: "Try your street's name and number.",
     },
     searchByStreet: 'Search by street',
   },
