@@ -31,14 +31,14 @@ async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
 }
 
 /**
- * Waits until every image has loaded and no element has moved for 10 frames. It counts frames
+ * Waits until every image has loaded and only spinners have moved for 10 frames. It counts frames
  * because a busy browser can render none between two timed polls.
  */
 async function waitForStableLayout(page: Page) {
   await page.waitForFunction(
     (state) => {
       const previousLayout = state.layout;
-      state.layout = [...document.querySelectorAll('div')]
+      state.layout = [...document.querySelectorAll('div:not([role=progressbar] *)')]
         .map((element) => Math.round(element.getBoundingClientRect().top))
         .join();
       state.stableFrameCount = state.layout === previousLayout ? state.stableFrameCount + 1 : 0;
