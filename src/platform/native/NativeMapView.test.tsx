@@ -8,6 +8,7 @@ import { NativeMapView } from './NativeMapView';
 jest.mock('react-native-maps', () => jest.requireActual('../../../test/fakeMaps'));
 
 const REGION = { lat: -30, lng: -51, latDelta: 0.01, lngDelta: 0.01 };
+const HOME_MARKER = { id: 'home', image: 'home', label: 'Home', position: REGION };
 
 function buildMap({ scooterLat = -30, ...props } = {}) {
   const position = { lat: scooterLat, lng: -51 };
@@ -35,6 +36,18 @@ it('draws a marker through `image` on Android and as a child view on iOS', () =>
     hasImageProp: screen.getByLabelText('Driver').props.image !== undefined,
     hasChildView: screen.queryByTestId('markerImage') !== null,
   }).toEqual({ hasImageProp: Platform.OS === 'android', hasChildView: Platform.OS === 'ios' });
+});
+
+it.each([
+  ['marker', { markers: [{ ...HOME_MARKER, id: 'work' }, HOME_MARKER] }],
+  ['line', { markers: [HOME_MARKER], line: [REGION, REGION] }],
+])('inserts no new %s before an existing child of the map', (_childType, props) => {
+  render(buildMap({ markers: [HOME_MARKER] }));
+  const [firstChild] = screen.getByLabelText('Map').children;
+
+  screen.rerender(buildMap(props));
+
+  expect(screen.getByLabelText('Map').children.indexOf(firstChild)).toBe(0);
 });
 
 it('does not animate a marker to its first position', () => {

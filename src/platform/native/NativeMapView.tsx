@@ -85,6 +85,11 @@ export function NativeMapView({
           onCameraIdle?.({ lat: latitude, lng: longitude })
         }
       >
+        {/* On Android, inserting a child overwrites the one at its index, which can then never be
+            removed. Index keys, with the line last, make every insertion an append. */}
+        {markers.map((marker, index) => (
+          <NativeMapMarker key={index} marker={marker} zIndex={index} />
+        ))}
         {line && (
           <Polyline
             coordinates={line.map(convertToLatLng)}
@@ -94,9 +99,6 @@ export function NativeMapView({
             lineDashPattern={DOT_PATTERN}
           />
         )}
-        {markers.map((marker, index) => (
-          <NativeMapMarker key={marker.id} marker={marker} zIndex={index} />
-        ))}
       </MapView>
     </View>
   );
