@@ -87,10 +87,17 @@ export function useCheckout(options: CheckoutOptions): Checkout {
     sendOrder(buildOrderInput({ seller, lines: acceptedLines }, address, paymentForm.payment));
   }
 
+  function showSecondOrderPrompt(): void {
+    // An open order may be an equal one whose response was lost, and its key would return it instead
+    // of a second order. An order that arrives during the prompt keeps its key.
+    openOrders.forEach(releaseIdempotencyKey);
+    setPrompt('secondOrder');
+  }
+
   function submitLines(acceptedLines: OrderLine[]): void {
     setPrompt(undefined);
     paymentForm.validatePayment(() => {
-      if (openOrder && openOrder.id !== confirmedOpenOrderIdRef.current) setPrompt('secondOrder');
+      if (openOrder && openOrder.id !== confirmedOpenOrderIdRef.current) showSecondOrderPrompt();
       else sendLines(acceptedLines);
     });
   }
@@ -122,8 +129,6 @@ export function useCheckout(options: CheckoutOptions): Checkout {
     },
     confirmSecondOrder() {
       confirmedOpenOrderIdRef.current = openOrder?.id;
-      // One of them may be an equal order whose response was lost, which its key would return.
-      openOrders.forEach(releaseIdempotencyKey);
       submitLines(lines);
     },
     dismissPrompt: () => setPrompt(undefined),

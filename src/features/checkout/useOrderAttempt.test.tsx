@@ -95,4 +95,17 @@ describe('an equal order in a new checkout', () => {
     await waitForTracking();
     expect(countIdempotencyKeys()).toBe(2);
   });
+
+  it('reuses the Idempotency-Key when the first arrives during a prompt about another order', async () => {
+    mockRoute('GET /orders', { items: [buildOrder({ id: 'another-order' })] });
+    await act(() => queryClient.refetchQueries({ type: 'active' }));
+    await placeOrderInNewCheckout();
+    await screen.findByRole('button', { name: 'Yes, order both' });
+    await receiveFirstOrder('pending');
+
+    await pressButton('Yes, order both');
+
+    await waitForTracking();
+    expect(countIdempotencyKeys()).toBe(1);
+  });
 });
