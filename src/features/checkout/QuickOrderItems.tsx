@@ -11,7 +11,7 @@ import type { CheckedLine } from './orderLines';
 import { findWaterOption, listGasOptions } from './quickOrderOptions';
 import type { Checkout } from './useCheckout';
 
-/** The first line cannot be removed. While it is the only gas, chips change its size. */
+/** The first line cannot be removed. While there is one gas line, chips change its size. */
 export function QuickOrderLines({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -28,7 +28,9 @@ export function QuickOrderLines({ checkout }: { checkout: Checkout }): ReactNode
         </Text>
         <Text variant="button">{formatMoney(line.item.priceCents)}</Text>
       </OrderLineRow>
-      {index === 0 && hasOneGasLine && <GasChips checkout={checkout} line={line} />}
+      {hasOneGasLine && line.item.category === 'gas' && (
+        <GasChips checkout={checkout} line={line} />
+      )}
     </Fragment>
   ));
 }
@@ -41,9 +43,10 @@ function GasChips({ checkout, line }: { checkout: Checkout; line: CheckedLine })
 
   function selectItem(item: LineItem): void {
     if (item === line.item) return;
-    const otherLines = checkout.checkedLines.slice(1).map(({ previousLine }) => previousLine);
-    const qty = Math.min(line.previousLine.qty, item.stock);
-    checkout.changeLines([{ item, qty }, ...otherLines]);
+    const newLine = { item, qty: Math.min(line.previousLine.qty, item.stock) };
+    checkout.changeLines(
+      checkout.checkedLines.map((other) => (other === line ? newLine : other.previousLine)),
+    );
   }
 
   return (

@@ -6,6 +6,7 @@ import {
   buildCatalogItem,
   buildNearbySeller,
   buildOrder,
+  buildSellerDetail,
 } from '../../../test/factories';
 import { buildErrorResponse, mockRoute, throwNetworkError } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -138,6 +139,21 @@ describe('after an expired order of gas and water', () => {
     expect(
       screen.getAllByText("Doesn't have water (20 L refill)", { includeHiddenElements: true }),
     ).toHaveLength(2);
+  });
+
+  it('does not offer the water as a gas size after the first of two gas lines is removed', async () => {
+    mockSeller({ catalog: [largeGas, water] }).mockReturnValueOnce(
+      buildSellerDetail({ catalog: [gas, largeGas, water] }),
+    );
+    mockRoute('POST /orders', throwNetworkError);
+    await openSheetAfterExpiry({ items: [...items, { ...gasItem, sizeLabel: '45 kg' }] });
+    await screen.findByText('R$485.00');
+    await pressButton(/Place order/);
+
+    await pressButton('Order for R$485.00');
+
+    await screen.findByText("We couldn't confirm your order");
+    expect(screen.queryByRole('radio', { name: '20 L' })).not.toBeOnTheScreen();
   });
 });
 
