@@ -25,6 +25,7 @@ describe('parseSearchText', () => {
     ['Rua Sofia 12 fundos', 'fundos'],
     ['Rua Barão da Torre 500', ''],
     ['Rua da Casa Férrea 12', ''],
+    ['Beco dos Fundos 12', ''],
   ])('reads the complement of "%s" as "%s"', (text, complement) => {
     expect(parseSearchText(text).complement).toBe(complement);
   });

@@ -7,7 +7,7 @@ const POSTAL_CODE_START = /^(?:cep|\d{2}\.?\d)[\d\s.:-]*$/i;
 const LINK = /https?:\S+/g;
 // "apto 302", "bloco B", "qd 3 lote 12", "8º andar", "fundos", but not "Barão da Torre 500".
 const COMPLEMENT =
-  /\b(?<! d[ao] )(?:(?:ap(?:t[oº]?|artamento)?|bl(?:oco)?|casa|sala|loja|torre|(?:(?:quadra|qd)\W*\w+\W+)?(?:lote|lt))(?:[.\s]*\d+[a-z]?|[.\s]+[a-z])|\d+[º°o]? ?andar|fundos)(?![a-zà-ú\d])/gi;
+  /\b(?<! d[ao]s? )(?:(?:ap(?:t[oº]?|artamento)?|bl(?:oco)?|casa|sala|loja|torre|(?:(?:quadra|qd)\W*\w+\W+)?(?:lote|lt))(?:[.\s]*\d+[a-z]?|[.\s]+[a-z])|\d+[º°o]? ?andar|fundos)(?![a-zà-ú\d])/gi;
 // "740", "740A", "nº 1.200", "s/n".
 const HOUSE_NUMBER = /(?:^|\s)(?:n(?:[º°o]|[uú]mero)?\.?\s*)?(\d[\d.]*[a-z]?|s\/n)$/i;
 const SEPARATOR = /,| - /;
