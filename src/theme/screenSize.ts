@@ -20,6 +20,13 @@ export function useIsNarrowScreen(): boolean {
   return useTextRelativeWidth() < NARROW_SCREEN_WIDTH;
 }
 
+/** Whether a header or an empty state must shrink, for lack of either height or width. */
+export function useIsSmallScreen(): boolean {
+  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
+  return isShortScreen || isNarrowScreen;
+}
+
 /** Whether a wide row, such as three tiles or a line with a stepper, must stack its parts. */
 export function useShouldStackRow(): boolean {
   return useTextRelativeWidth() < WIDE_ROW_WIDTH;

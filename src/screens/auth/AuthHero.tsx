@@ -5,7 +5,7 @@ import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { BackButton } from '../../features/screen/BackButton';
 import { BrandHeader } from '../../features/screen/BrandHeader';
-import { useIsNarrowScreen, useIsShortScreen } from '../../theme/screenSize';
+import { useIsSmallScreen } from '../../theme/screenSize';
 
 const LAYOUTS = {
   regular: {
@@ -15,13 +15,6 @@ const LAYOUTS = {
   },
   compact: { textClasses: 'gap-2 self-stretch', titleVariant: 'title', artworkWidthRatio: 0.28 },
 } as const;
-
-/** Whether the header and the card must shrink to keep the form in view. */
-export function useIsCompactLayout(): boolean {
-  const isShortScreen = useIsShortScreen();
-  const isNarrowScreen = useIsNarrowScreen();
-  return isShortScreen || isNarrowScreen;
-}
 
 export interface AuthHeroProps {
   title: string;
@@ -33,7 +26,7 @@ export interface AuthHeroProps {
 /** The form's card overlaps the bottom 32 dp. */
 export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroProps): ReactNode {
   const { width } = useWindowDimensions();
-  const layout = useIsCompactLayout() ? LAYOUTS.compact : LAYOUTS.regular;
+  const layout = useIsSmallScreen() ? LAYOUTS.compact : LAYOUTS.regular;
 
   return (
     <BrandHeader className="flex-row items-end gap-1 pb-11">
@@ -56,7 +49,7 @@ export function AuthHero({ title, artwork, leading = <BackButton /> }: AuthHeroP
 }
 
 export function Wordmark(): ReactNode {
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsSmallScreen();
   return (
     <View className="flex-row items-center gap-2">
       <View className="overflow-hidden rounded-tile border-2 border-white">

@@ -6,7 +6,8 @@ import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../features/screen/OfflineBanner';
 import { SupportLink } from '../../features/support/SupportLink';
-import { AuthHero, useIsCompactLayout, type AuthHeroProps } from './AuthHero';
+import { useIsSmallScreen } from '../../theme/screenSize';
+import { AuthHero, type AuthHeroProps } from './AuthHero';
 
 // Keeps the submit button above the keyboard while the last field is focused.
 const SPACE_BELOW_CARET = 170;
@@ -24,7 +25,7 @@ export function AuthLayout({
   ...hero
 }: AuthLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsSmallScreen();
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (

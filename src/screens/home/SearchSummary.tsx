@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '../../features/screen/QueryContent';
 import { SearchAgainButtons } from '../../features/sellerList/SearchAgainButtons';
 import { isSellerOrderable } from '../../features/sellerList/sellerBadges';
 import { SellerCardsSkeleton } from '../../features/sellerList/SellerCardsSkeleton';
-import { useIsNarrowScreen, useIsShortScreen } from '../../theme/screenSize';
+import { useIsSmallScreen } from '../../theme/screenSize';
 import { ListToolbar } from './ListToolbar';
 import type { SellerSearch } from './useSellerSearch';
 
@@ -34,8 +34,7 @@ export function SearchSummary({ search }: SearchProps): ReactNode {
 
 function NoSellers({ search: { radiusKm, refreshSellers } }: SearchProps): ReactNode {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
-  const isCompact = useIsNarrowScreen() || isShortScreen;
+  const isCompact = useIsSmallScreen();
   return (
     <EmptyState
       artwork="scooter"
