@@ -4,6 +4,8 @@ import { API_URL } from '../../test/fakeApi';
 import { fakeDevice, fakePlatform } from '../../test/fakePlatform';
 import { PERSISTED_QUERY } from '../services/queryClient';
 import { createServices } from '../services/services';
+import { acquireIdempotencyKey } from './idempotencyKeys';
+import { useOnboardingDraftStore } from './onboardingDraft';
 import { useOrderingPreferencesStore } from './orderingPreferences';
 import { persistQueries } from './queryPersistence';
 import { getToken, useSessionStore } from './session';
@@ -13,11 +15,13 @@ const services = createServices({ ...fakePlatform, apiUrl: API_URL }, { getToken
 
 afterEach(() => endSession(services));
 
-/** Changes the user, a persisted store and a persisted query. */
+/** Changes the user, persisted stores and a persisted query. */
 async function changeAccountData() {
   const stopPersisting = persistQueries(services.queryClient);
   await updateSessionUser(services, buildUser({ name: 'Ana Lima' }));
   useOrderingPreferencesStore.setState({ radiusKm: 9 });
+  useOnboardingDraftStore.setState({ details: { name: 'Ana Lima' } });
+  acquireIdempotencyKey({ sellerId: 'seller-1' });
   await services.queryClient.fetchQuery({
     ...PERSISTED_QUERY,
     queryKey: ['addresses'],
@@ -38,7 +42,12 @@ it('stores the token and data of an account with "Remember me" on', async () => 
 
   expect(await readStorage()).toEqual({
     token: expect.stringContaining('Ana Lima'),
-    keys: ['account:buyer-1:orderingPreferences', 'account:buyer-1:queries'],
+    keys: [
+      'account:buyer-1:orderingPreferences',
+      'account:buyer-1:onboardingDraft',
+      'account:buyer-1:idempotencyKeys',
+      'account:buyer-1:queries',
+    ],
   });
 });
 
@@ -57,6 +66,15 @@ it('removes everything stored when the session ends', async () => {
   await endSession(services);
 
   expect(await readStorage()).toEqual({ token: null, keys: [] });
+});
+
+it('removes the onboarding draft from memory when the session ends', async () => {
+  await startSession(services, buildSession(), false);
+  await changeAccountData();
+
+  await endSession(services);
+
+  expect(useOnboardingDraftStore.getState().details).toBeNull();
 });
 
 it("drops a previous account's late response when a session starts", async () => {
