@@ -101,12 +101,12 @@ it('stops the alarm when the app leaves the foreground', async () => {
 });
 
 it.each([
-  ['The customer cancelled the order.', { status: 'cancelled', cancelledBy: 'buyer' }],
-  ['The order expired without an answer.', { status: 'expired' }],
+  ['The customer cancelled the R$99.00 order.', { status: 'cancelled', cancelledBy: 'buyer' }],
+  ['The R$99.00 order expired without an answer.', { status: 'expired' }],
 ])('explains why an offer left: %s', async (expectedText, fields) => {
   await renderSeller([buildOrder()]);
 
-  updateOrder(fields);
+  updateOrder({ ...fields, subtotalCents: 9900 });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -15,8 +15,8 @@ export const offers = {
   accept: 'Accept',
   decline: 'Decline',
   declined: 'Order declined.',
-  expired: 'The order expired without an answer.',
-  cancelled: 'The customer cancelled the order.',
+  expired: 'The {{amount}} order expired without an answer.',
+  cancelled: 'The customer cancelled the {{amount}} order.',
   deletedItem: {
     title: "You can't accept this order",
     message: 'You deleted one of its items from your catalog.',

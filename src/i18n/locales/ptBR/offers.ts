@@ -13,8 +13,8 @@ export const offers: typeof english = {
   accept: 'Aceitar',
   decline: 'Recusar',
   declined: 'Pedido recusado.',
-  expired: 'O pedido expirou sem resposta.',
-  cancelled: 'O cliente cancelou o pedido.',
+  expired: 'O pedido de {{amount}} expirou sem resposta.',
+  cancelled: 'O cliente cancelou o pedido de {{amount}}.',
   deletedItem: {
     title: 'Não dá para aceitar',
     message: 'Você excluiu do catálogo um item deste pedido.',
