@@ -8,27 +8,105 @@ import { NO_HOUSE_NUMBER, type AddressForm } from './useAddressForm';
 
 const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
-interface StreetFieldsProps {
+interface AddressFieldsProps {
   form: AddressForm;
+  /** Shows the street, district, city and state fields. */
+  isEditingStreet: boolean;
   /** The street was changed and the pin was not. */
   isPinOutdated: boolean;
 }
 
-export function StreetFields({ form, isPinOutdated }: StreetFieldsProps): ReactNode {
+export function AddressFields({
+  form,
+  isEditingStreet,
+  isPinOutdated,
+}: AddressFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus } = form;
   return (
     <>
-      <FormField
-        {...NEXT_KEY}
-        control={control}
-        name="street"
-        label={t('addresses.form.street')}
-        hint={isPinOutdated ? t('addresses.form.checkPin') : undefined}
-        autoCapitalize="words"
-        autoComplete="address-line1"
-        onSubmitEditing={() => setFocus('district')}
+      {isEditingStreet && (
+        <FormField
+          {...NEXT_KEY}
+          control={control}
+          name="street"
+          label={t('addresses.form.street')}
+          hint={isPinOutdated ? t('addresses.form.checkPin') : undefined}
+          autoCapitalize="words"
+          autoComplete="address-line1"
+          onSubmitEditing={() => setFocus('number')}
+        />
+      )}
+      <NumberFields
+        form={form}
+        onSubmitEditing={() => setFocus(isEditingStreet ? 'district' : 'deliveryInstructions')}
       />
+      {isEditingStreet && <LocalityFields form={form} />}
+      <FormField
+        control={control}
+        name="deliveryInstructions"
+        label={t('addresses.form.instructions')}
+        placeholder={t('addresses.form.instructionsPlaceholder')}
+        returnKeyType="done"
+      />
+    </>
+  );
+}
+
+interface NumberFieldsProps {
+  form: AddressForm;
+  onSubmitEditing: () => void;
+}
+
+function NumberFields({ form, onSubmitEditing }: NumberFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, setFocus, setValue } = form;
+  const hasNoNumber = useWatch({ control, name: 'number' }) === NO_HOUSE_NUMBER;
+
+  function handleNoNumberChange(isChecked: boolean): void {
+    const options = { shouldDirty: true, shouldValidate: isChecked };
+    setValue('number', isChecked ? NO_HOUSE_NUMBER : '', options);
+  }
+
+  return (
+    <View className="-mb-2 gap-1">
+      <View className="flex-row gap-3">
+        <FormField
+          {...NEXT_KEY}
+          control={control}
+          name="number"
+          label={t('addresses.form.number')}
+          // A number can contain letters: "12A", "km 7".
+          keyboardType="numbers-and-punctuation"
+          readOnly={hasNoNumber}
+          onSubmitEditing={() => setFocus('complement')}
+          className="w-2/5"
+        />
+        <FormField
+          {...NEXT_KEY}
+          control={control}
+          name="complement"
+          label={t('addresses.form.complement')}
+          placeholder={t('addresses.form.complementPlaceholder')}
+          autoComplete="address-line2"
+          onSubmitEditing={onSubmitEditing}
+          className="flex-1"
+        />
+      </View>
+      <Checkbox
+        label={t('addresses.form.noNumber')}
+        isChecked={hasNoNumber}
+        onChange={handleNoNumberChange}
+      />
+    </View>
+  );
+}
+
+function LocalityFields({ form }: { form: AddressForm }): ReactNode {
+  const { t } = useTranslation();
+  const { control, setFocus } = form;
+  return (
+    <>
       <FormField
         {...NEXT_KEY}
         control={control}
@@ -56,63 +134,10 @@ export function StreetFields({ form, isPinOutdated }: StreetFieldsProps): ReactN
           label={t('addresses.form.state')}
           autoCapitalize="characters"
           autoCorrect={false}
-          onSubmitEditing={() => setFocus('number')}
+          onSubmitEditing={() => setFocus('deliveryInstructions')}
           className="w-24"
         />
       </View>
-    </>
-  );
-}
-
-export function DoorFields({ form }: { form: AddressForm }): ReactNode {
-  const { t } = useTranslation();
-  const { control, setFocus, setValue } = form;
-  const hasNoNumber = useWatch({ control, name: 'number' }) === NO_HOUSE_NUMBER;
-
-  function handleNoNumberChange(isChecked: boolean): void {
-    const options = { shouldDirty: true, shouldValidate: isChecked };
-    setValue('number', isChecked ? NO_HOUSE_NUMBER : '', options);
-  }
-
-  return (
-    <>
-      <View className="-mb-2 gap-1">
-        <View className="flex-row gap-3">
-          <FormField
-            {...NEXT_KEY}
-            control={control}
-            name="number"
-            label={t('addresses.form.number')}
-            // A number can contain letters: "12A", "km 7".
-            keyboardType="numbers-and-punctuation"
-            readOnly={hasNoNumber}
-            onSubmitEditing={() => setFocus('complement')}
-            className="w-2/5"
-          />
-          <FormField
-            {...NEXT_KEY}
-            control={control}
-            name="complement"
-            label={t('addresses.form.complement')}
-            placeholder={t('addresses.form.complementPlaceholder')}
-            autoComplete="address-line2"
-            onSubmitEditing={() => setFocus('deliveryInstructions')}
-            className="flex-1"
-          />
-        </View>
-        <Checkbox
-          label={t('addresses.form.noNumber')}
-          isChecked={hasNoNumber}
-          onChange={handleNoNumberChange}
-        />
-      </View>
-      <FormField
-        control={control}
-        name="deliveryInstructions"
-        label={t('addresses.form.instructions')}
-        placeholder={t('addresses.form.instructionsPlaceholder')}
-        returnKeyType="done"
-      />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useAddresses, useCreateAddress, useUpdateAddress } from '../../hooks/qu
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { usePlatform } from '../../platform/PlatformContext';
 import { playSuccessHaptic, showToast } from '../../services/feedback';
-import { DoorFields, StreetFields } from './AddressFields';
+import { AddressFields } from './AddressFields';
 import { DraftPreview } from './DraftPreview';
 import { DefaultSwitch, LabelFields } from './LabelFields';
 import { useAddressForm, type AddressFormOutput } from './useAddressForm';
@@ -83,8 +83,11 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
           onMovePin={openPin}
           onEditStreet={isEditingStreet ? undefined : () => setIsEditingStreet(true)}
         />
-        {isEditingStreet && <StreetFields form={form} isPinOutdated={isPinOutdated} />}
-        <DoorFields form={form} />
+        <AddressFields
+          form={form}
+          isEditingStreet={isEditingStreet}
+          isPinOutdated={isPinOutdated}
+        />
         <LabelFields form={form} />
         {hasOtherAddresses && <DefaultSwitch form={form} />}
       </ScreenScroll>
