@@ -69,7 +69,7 @@ export const common = {
     tooLong: 'Use at most {{max}} characters',
     name: 'Enter your full name',
     email: 'Enter an email like you@example.com',
-    phone: 'Enter the area code and number, like (51)\u00A099876-5432',
+    phone: 'Include the area code: (51)\u00A099876-5432',
     amount: 'Enter an amount like 100 or 100.50',
   },
 };

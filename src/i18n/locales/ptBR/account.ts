@@ -121,7 +121,7 @@ export const account: typeof english = {
       reviewer: 'Nome, e-mail, telefone, senha e chaves de acesso.',
     },
     kept: {
-      title: 'Fica, sem o seu nome',
+      title: 'Mantido sem o seu nome',
       buyer:
         'Itens, valor, bairro e estrelas de cada pedido, para a fatura e a nota do entregador.',
       seller:

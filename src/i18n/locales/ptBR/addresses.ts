@@ -38,7 +38,7 @@ export const addresses: typeof english = {
       title: 'O CEP tem 8 números',
       message: 'Digite o CEP inteiro ou o nome da sua rua.',
     },
-    unknown: { title: 'Ainda não temos esse CEP', message: 'Tente pelo nome da rua e o número.' },
+    unknown: { title: 'Ainda não temos esse CEP', message: 'Busque pela rua e pelo número.' },
     searchByStreet: 'Buscar pela rua',
   },
   number: {
@@ -103,7 +103,7 @@ export const addresses: typeof english = {
     district: 'Bairro',
     city: 'Cidade',
     state: 'UF',
-    stateError: 'Ex.: RS, SP',
+    stateError: 'UF inválida',
     number: 'Número',
     numberError: 'Digite o número',
     noNumber: 'Meu endereço não tem número',

@@ -74,7 +74,7 @@ export const common: typeof english = {
     tooLong: 'Use no máximo {{max}} caracteres',
     name: 'Digite seu nome completo',
     email: 'Digite um e-mail como voce@exemplo.com',
-    phone: 'Digite o DDD e o número, como (51)\u00A099876-5432',
+    phone: 'Digite com DDD: (51)\u00A099876-5432',
     amount: 'Digite um valor como 100 ou 100,50',
   },
 };

@@ -4,7 +4,7 @@ export const delivery: typeof english = {
   pickUp: 'Saí para entrega',
   pickedUp: 'O cliente já sabe que você está a caminho',
   deliver: 'Entreguei',
-  backToToday: 'Voltar para Hoje',
+  backToToday: 'Voltar ao início',
   collect: { pix: 'Cobrar no PIX', cash: 'Cobrar em dinheiro', card: 'Cobrar no cartão' },
   changeFor: 'Troco para {{amount}}',
   emptyContainers_one: 'Recolher 1 vasilhame vazio',

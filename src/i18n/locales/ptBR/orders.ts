@@ -21,7 +21,7 @@ export const orders: typeof english = {
     },
     seller: {
       message: 'Fique online. Os pedidos que você receber ficam guardados aqui.',
-      action: 'Ir para Hoje',
+      action: 'Ir para o início',
     },
   },
   detail: {

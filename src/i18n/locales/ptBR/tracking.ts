@@ -69,7 +69,7 @@ export const tracking: typeof english = {
     done: 'Concluir',
   },
   cancelReasons: {
-    buyer_request: 'Cancelado a seu pedido',
+    buyer_request: 'Cancelado como você pediu',
     declined: 'O entregador recusou',
     seller_unavailable: 'O entregador ficou indisponível',
     seller_unresponsive: 'O entregador não chegou',
@@ -94,7 +94,7 @@ export const tracking: typeof english = {
       message: 'Já avisamos {{name}}. Você não paga nada.',
     },
     buyer_request: {
-      title: 'Cancelado a seu pedido',
+      title: 'Cancelado como você pediu',
       message:
         '{{name}} informou que você pediu para cancelar. Se não foi isso, peça de novo ou fale com a gente.',
     },
