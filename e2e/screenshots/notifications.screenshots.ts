@@ -26,7 +26,8 @@ test('notifications: list and offline', async ({ openApp }) => {
 });
 
 test('notifications: empty', async ({ openApp }) => {
-  const page = await openApp(await createBuyer());
+  const device = { permissions: { notifications: 'granted' } };
+  const page = await openApp(await createBuyer(), { device });
 
   await openNotifications(page);
   await expect(page.getByText(getText('notifications.empty.title'))).toBeVisible();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../theme/screenSize';
 import { useTheme } from '../theme/ThemeProvider';
 import { Artwork } from './Artwork';
 import { Icon } from './Icon';
@@ -16,6 +17,7 @@ interface OrderBarProps {
 /** Leads back to an order in progress. */
 export function OrderBar({ title, subtitle, actionLabel, onPress }: OrderBarProps): ReactNode {
   const { shadows } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable
       onPress={onPress}
@@ -34,9 +36,11 @@ export function OrderBar({ title, subtitle, actionLabel, onPress }: OrderBarProp
         </Text>
       </View>
       <View className="flex-row items-center gap-1">
-        <Text variant="bodyStrong" color="onPrimary">
-          {actionLabel}
-        </Text>
+        {!isNarrowScreen && (
+          <Text variant="bodyStrong" color="onPrimary">
+            {actionLabel}
+          </Text>
+        )}
         <Icon name="chevron-forward" size={16} color="onPrimary" />
       </View>
     </Touchable>

@@ -36,7 +36,7 @@ export function OrderLineRow({ tileSize, children, ...control }: OrderLineRowPro
   return (
     <View className="flex-row items-start gap-3">
       <ProductTile product={line.item} size={tileSize} isUnavailable={!isAvailable} />
-      <View className="flex-1 self-center">
+      <View className="flex-1 gap-1 self-center">
         {isNameAbove && name}
         <View className="flex-row flex-wrap items-center gap-1">
           <View className="grow basis-[84px]">

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 export function LocalPhoto({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-sheet border border-cardBorder bg-black">
+    <View className="min-h-52 grow overflow-hidden rounded-sheet border border-cardBorder bg-border">
       <Image
         accessible
         accessibilityLabel={t('photos.preview')}

@@ -41,7 +41,7 @@ function FreeSellers({ order, position }: { order: Order; position: Coordinates 
   return (
     <>
       {alternatives.length > 0 ? (
-        <SectionLabel label={t('sellers.alternatives.title')} />
+        <SectionLabel label={t('sellers.alternatives.title')} className="mt-2" />
       ) : (
         <NoFreeSellers radiusKm={radiusKm} onRetry={query.refetch} />
       )}

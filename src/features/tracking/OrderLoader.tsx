@@ -38,7 +38,12 @@ function OrderSkeleton(): ReactNode {
           <SkeletonBlock key={index} className="h-1.5 flex-1 rounded-full" />
         ))}
       </View>
+      <View className="flex-row items-center gap-3">
+        <SkeletonBlock className="h-12 w-12 rounded-full" />
+        <SkeletonBlock className="h-5 w-2/5 rounded-full" />
+      </View>
       <SkeletonBlock className="h-16 rounded-input" />
+      <SkeletonBlock className="h-14 rounded-button" />
     </Skeleton>
   );
 }

@@ -11,7 +11,7 @@ const ROAD_LENGTH_KM = 1;
 const SKYLINE_PATH =
   'M0 240V120h34V70h46v80h22V40h20V22h8v18h22v96h26V96h50v64h20V58h52v62h24V84h42v56h24v100z';
 const CLOUDS_PATH =
-  'M58-30a14 14 0 0 1 2-28 24 24 0 0 1 46-6 17 17 0 0 1 6 34zM232-44a11 11 0 0 1 2-22 19 19 0 0 1 36-5 14 14 0 0 1 5 27z';
+  'M28 16a14 14 0 0 1 2-28 24 24 0 0 1 46-6 17 17 0 0 1 6 34zM282 20a11 11 0 0 1 2-22 19 19 0 0 1 36-5 14 14 0 0 1 5 27z';
 
 /** Replaces the map in a build without one. The scooter nears the house as `distanceKm` falls. */
 export function RouteIllustration({
@@ -19,7 +19,7 @@ export function RouteIllustration({
 }: {
   distanceKm?: number;
 }): ReactNode {
-  const size = useIsShortScreen() ? 96 : 128;
+  const size = useIsShortScreen() ? 72 : 128;
   const remainingFraction = Math.min(distanceKm / ROAD_LENGTH_KM, 1);
 
   return (
@@ -48,8 +48,8 @@ function Street(): ReactNode {
           viewBox="0 -240 390 480"
           preserveAspectRatio="xMidYMax slice"
         >
-          <Circle cx={296} cy={-84} r={34} fill={colors.star} opacity={0.8} />
-          <Path d={CLOUDS_PATH} fill={colors.surface} />
+          <Circle cx={212} cy={48} r={30} fill={colors.star} opacity={0.8} />
+          <Path d={CLOUDS_PATH} fill={colors.primary} opacity={0.1} />
           <Path d={SKYLINE_PATH} fill={colors.primary} opacity={0.1} />
         </Svg>
       </View>

@@ -14,6 +14,7 @@ import { formatOrderItem } from '../../features/orders/orderItems';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../i18n/formatters';
 import type { Order } from '../../services/api/schema';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { ORDER_STATUS_STYLES } from './orderStatusStyles';
 import { useFollowOrder } from './useFollowOrder';
 
@@ -55,12 +56,19 @@ function OrderHeader({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { role } = useCurrentUser();
+  const isBadgeBesideDate = useIsNarrowScreen();
   const [firstItem] = order.items;
   // A seller sees the buyer's name only during the delivery.
   const title =
     role === 'buyer'
       ? order.seller.name || t('common.deletedAccount')
       : order.buyer?.name || order.addressSnapshot.district || order.addressSnapshot.city;
+  const badge = (
+    <Badge
+      label={t(`orders.statuses.${order.status}`)}
+      tone={ORDER_STATUS_STYLES[order.status].tone}
+    />
+  );
 
   return (
     <>
@@ -70,14 +78,14 @@ function OrderHeader({ order }: { order: Order }): ReactNode {
           <Text variant="subtitle" numberOfLines={1} className="flex-1">
             {title}
           </Text>
-          <Badge
-            label={t(`orders.statuses.${order.status}`)}
-            tone={ORDER_STATUS_STYLES[order.status].tone}
-          />
+          {!isBadgeBesideDate && badge}
         </View>
-        <Text variant="caption" color="textMuted">
-          {formatDateTime(order.createdAt)}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(order.createdAt)}
+          </Text>
+          {isBadgeBesideDate && badge}
+        </View>
       </View>
     </>
   );

@@ -26,7 +26,7 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
     >
       {firstItem && <Artwork name={getProductArtwork(firstItem)} size={40} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="max-w-full">
+        <View className="max-w-full gap-0.5">
           {order.items.map((item) => (
             <Text key={item.catalogItemId} variant="bodyStrong">
               {formatOrderItem(item)}
