@@ -20,6 +20,7 @@ export function OrderBar({ title, subtitle, actionLabel, onPress }: OrderBarProp
   const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable
+      aria-label={[title, subtitle, actionLabel].join(', ')}
       onPress={onPress}
       className="flex-row items-center gap-2.5 rounded-card bg-primary px-3 py-2.5"
       style={shadows.floating}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useOrder } from '../../hooks/queries/orders';
 import type { Order } from '../../services/api/schema';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { QueryPlaceholder } from '../screen/QueryContent';
 import { Screen } from '../screen/Screen';
 import { ScreenScroll } from '../screen/ScreenScroll';
@@ -28,9 +29,10 @@ export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactNode 
 }
 
 function OrderSkeleton(): ReactNode {
+  const mapSizeClass = useIsShortScreen() ? 'h-40' : 'aspect-square';
   return (
     <Skeleton>
-      <SkeletonBlock className="mb-2 aspect-square rounded-sheet" />
+      <SkeletonBlock className={`mb-2 rounded-sheet ${mapSizeClass}`} />
       <SkeletonBlock className="h-6 w-3/5 rounded-full" />
       <SkeletonBlock className="h-4 w-4/5 rounded-full" />
       <View className="flex-row gap-1.5 py-2">
