@@ -38,7 +38,8 @@ export function usePixCode({ id, paidCents }: MonthlyBill): UseQueryResult<PixCo
   const { api } = useServices();
   return useQuery({
     // The code encodes the outstanding amount, so a partial payment needs a new one.
-    queryKey: [...OWN_SELLER_KEY, 'pixCode', id, paidCents],
+    // Not under OWN_SELLER_KEY, which a payment invalidates: a paid bill has no code.
+    queryKey: ['pixCode', id, paidCents],
     queryFn: () => readData(api.GET('/bills/{id}/pix', { params: { path: { id } } })),
   });
 }
